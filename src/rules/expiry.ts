@@ -1,0 +1,33 @@
+import type { ExpiryState, IsoDate } from '../types/domain';
+import { formatCount } from '../utils/formatNumber';
+import { countDaysBetween } from '../utils/isoDate';
+
+const EXPIRING_SOON_DAY_COUNT = 30;
+
+export const EXPIRY_STATE_LABELS: Record<ExpiryState, string> = {
+  active: 'Active',
+  expiringSoon: 'Expiring soon',
+  expired: 'Expired',
+};
+
+export const getDaysLeft = (expiryDate: IsoDate, today: IsoDate): number =>
+  countDaysBetween(today, expiryDate);
+
+export const getExpiryState = (daysLeft: number): ExpiryState => {
+  if (daysLeft < 0) {
+    return 'expired';
+  }
+  return daysLeft <= EXPIRING_SOON_DAY_COUNT ? 'expiringSoon' : 'active';
+};
+
+export const formatDaysLeft = (daysLeft: number): string => {
+  if (daysLeft > 0) {
+    return formatCount(daysLeft, 'day');
+  }
+  if (daysLeft === 0) {
+    return 'Today';
+  }
+  return daysLeft === -1
+    ? 'Expired yesterday'
+    : `Expired ${formatCount(-daysLeft, 'day')} ago`;
+};
