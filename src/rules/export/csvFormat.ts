@@ -1,0 +1,46 @@
+import type { DomainFields } from '../../types/domain';
+
+export const BYTE_ORDER_MARK = '\ufeff';
+
+/** The CSV export's header, in column order. Import messages use the same labels. */
+export const FIELD_LABELS: Record<keyof DomainFields, string> = {
+  name: 'Domain name',
+  registrar: 'Registrar',
+  registrationDate: 'Registration date',
+  expiryDate: 'Expiry date',
+  renewalCost: 'Cost',
+  currency: 'Currency',
+  category: 'Category',
+  tags: 'Tags',
+  notes: 'Notes',
+  autoRenew: 'Auto-renew',
+  whoisPrivacy: 'WHOIS privacy',
+  willRenew: 'Plan to renew',
+  statusCheckEnabled: 'Check website',
+};
+
+export const FIELDS = Object.keys(FIELD_LABELS) as (keyof DomainFields)[];
+
+// Also matches text that is already escaped, which makes escaping reversible.
+const FORMULA_START = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+
+/** A spreadsheet shows a cell that starts with an apostrophe as text. */
+export const escapeFormula = (text: string): string =>
+  FORMULA_START.test(text) ? `'${text}` : text;
+
+export const unescapeFormula = (cell: string): string =>
+  cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell;
+
+/** Joins with ";". A backslash escapes a semicolon or a backslash inside a tag. */
+export const joinTags = (tags: string[]): string =>
+  tags.map(tag => tag.replace(/[\\;]/g, '\\$&')).join(';');
+
+export const splitTags = (cell: string): string[] =>
+  (cell.match(/(?:\\[\\;]|[^;])+/g) ?? []).map(tag =>
+    tag.replace(/\\([\\;])/g, '$1'),
+  );
+
+const LOWER_CASE_HEADER = Object.values(FIELD_LABELS).join().toLowerCase();
+
+export const isExportHeader = (cells: string[] | null): boolean =>
+  cells?.join().trimEnd().toLowerCase() === LOWER_CASE_HEADER;
