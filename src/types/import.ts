@@ -70,6 +70,8 @@ export interface CsvChoices {
   dateOrder?: Record<number, DateOrder>;
   /** By column index. */
   decimalSeparator?: Record<number, DecimalSeparator>;
+  /** The currencies chosen for shared symbols such as "kr". */
+  symbolCurrencies?: string[];
   /** The registrar of rows that state none. */
   defaultRegistrar?: string;
   defaultCurrency?: string;

@@ -1,0 +1,126 @@
+import currencyCodes from 'currency-codes';
+import memoize from 'lodash/memoize';
+import zipWith from 'lodash/zipWith';
+import type { CsvImportOptions, CsvQuestion } from '../../../types/import';
+import { formatDecimal } from '../../../utils/formatNumber';
+import { resolveColumn } from './columnFormat';
+import type { SourceColumn, ValuesOrQuestion } from './columnFormat';
+import { parseCostCell } from './costCell';
+import type { AmountCandidates } from './costCell';
+import {
+  findHeaderCurrencies,
+  getPreferredCurrencies,
+  narrowCurrencies,
+  parseCurrencyCell,
+} from './currencySymbols';
+import type { CurrencyCandidates } from './currencySymbols';
+
+interface CostColumns {
+  renewalCost: ValuesOrQuestion<number | undefined>;
+  currency: ValuesOrQuestion<string | undefined>;
+}
+
+const createCurrencyQuestion = (
+  example: string,
+  codes: CurrencyCandidates,
+  chosenCodes: string[],
+): CsvQuestion => ({
+  text: `Which currency is ${example}?`,
+  answers: codes.map(code => ({
+    label: code,
+    choices: { symbolCurrencies: [...chosenCodes, code] },
+  })),
+});
+
+/** The cost cell takes precedence over the currency column, and that over the header. */
+const readCurrencies = (
+  costColumn: SourceColumn,
+  costCurrencies: CurrencyCandidates[],
+  currencyCells: string[],
+  { defaultCurrency, symbolCurrencies = [] }: CsvImportOptions,
+): CostColumns['currency'] => {
+  const headerCodes = findHeaderCurrencies(costColumn.label);
+  const preferredCodes = [
+    ...symbolCurrencies,
+    ...getPreferredCurrencies(costColumn.label, defaultCurrency),
+  ];
+  const candidates = zipWith(
+    costCurrencies,
+    currencyCells,
+    (costCodes = [], cell = '') => {
+      const cellCodes = parseCurrencyCell(cell);
+      return cellCodes
+        ? [costCodes, cellCodes, headerCodes].reduce(narrowCurrencies)
+        : [];
+    },
+  );
+  const values = candidates.map(codes =>
+    codes.length > 1
+      ? preferredCodes.find(code => codes.includes(code))
+      : codes[0],
+  );
+  const index = candidates.findIndex(
+    (codes, rowIndex) => codes.length > 1 && !values[rowIndex],
+  );
+  if (index === -1) {
+    return { values };
+  }
+  const example = [costColumn.cells[index], currencyCells[index]]
+    .join(' ')
+    .trim();
+  return {
+    question: createCurrencyQuestion(
+      example,
+      candidates[index],
+      symbolCurrencies,
+    ),
+  };
+};
+
+const hasNoDecimals = memoize(
+  (currency: string): boolean => currencyCodes.code(currency)?.digits === 0,
+);
+
+/** In a currency without decimals, the separator in "1,500" can only group thousands. */
+const narrowAmounts = (
+  amounts: AmountCandidates,
+  currency: string | undefined,
+): AmountCandidates => {
+  const { '.': pointAmount, ',': commaAmount } = amounts;
+  if (!pointAmount || !commaAmount || !currency || !hasNoDecimals(currency)) {
+    return amounts;
+  }
+  const amount = Math.max(pointAmount, commaAmount);
+  return { '.': amount, ',': amount };
+};
+
+export const readCostColumns = (
+  costColumn: SourceColumn,
+  currencyCells: string[],
+  options: CsvImportOptions,
+): CostColumns => {
+  const { decimalSeparator } = options;
+  const { index, label, cells } = costColumn;
+  const costs = cells.map(parseCostCell);
+  const currency = readCurrencies(
+    costColumn,
+    costs.map(cost => cost.currencies),
+    currencyCells,
+    options,
+  );
+  const chosenSeparator = decimalSeparator?.[index];
+  const renewalCost = resolveColumn(
+    costs.map(({ amounts }, rowIndex) =>
+      narrowAmounts(amounts, currency.values?.[rowIndex]),
+    ),
+    chosenSeparator ? [chosenSeparator] : ['.', ','],
+    (rowIndex, alternatives) => ({
+      text: `Which amount is ${cells[rowIndex]} in “${label}”?`,
+      answers: alternatives.map(({ format, value }) => ({
+        label: formatDecimal(value),
+        choices: { decimalSeparator: { ...decimalSeparator, [index]: format } },
+      })),
+    }),
+  );
+  return { currency, renewalCost };
+};

@@ -1,0 +1,149 @@
+import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
+import type {
+  ColumnMapping,
+  CsvTable,
+  ImportField,
+} from '../../../types/import';
+import { isCost } from './costCell';
+import { getColumnSamples } from './csvTable';
+import { parseCurrencyCell } from './currencySymbols';
+import { getAnyDate, isWrittenDate, parseDateCell } from './dateCell';
+import { HEADER_TERMS } from './headerSynonyms';
+import { getHeaderKey, isExcludedHeader, matchHeader } from './matchHeader';
+import { isHostname, parseBooleanCell, parseCategoryCell } from './textCells';
+
+interface Column {
+  index: number;
+  headerKey: string;
+  /** The first non-empty cells. */
+  samples: string[];
+}
+
+type CellPredicate = (cell: string) => boolean;
+
+const SAMPLE_COUNT = 50;
+const NAME_SERVER = /^d?ns[\d-]*\.[^.]+\.|\.ns\./i;
+
+const isDate: CellPredicate = cell =>
+  getAnyDate(parseDateCell(cell)) !== undefined;
+const isBoolean: CellPredicate = cell => parseBooleanCell(cell) !== undefined;
+
+// Free-text fields have no predicate, so only an exact header maps them.
+const CELL_PREDICATES: Partial<Record<ImportField, CellPredicate>> = {
+  name: isHostname,
+  expiryDate: isDate,
+  registrationDate: isDate,
+  renewalCost: isCost,
+  currency: cell => parseCurrencyCell(cell) !== undefined,
+  autoRenew: isBoolean,
+  whoisPrivacy: isBoolean,
+  willRenew: isBoolean,
+  statusCheckEnabled: isBoolean,
+};
+
+const hasMajority = ({ samples }: Column, predicate: CellPredicate): boolean =>
+  samples.filter(predicate).length * 2 >= Math.max(samples.length, 1);
+
+const hasFieldType = (
+  column: Column,
+  field: ImportField,
+  { rows }: CsvTable,
+): boolean => {
+  if (field === 'category') {
+    // Registrars have their own categories, some of which equal one of ours.
+    const values = new Set(getColumnSamples(rows, column.index, rows.length));
+    return [...values].every(parseCategoryCell);
+  }
+  const predicate = CELL_PREDICATES[field];
+  return predicate !== undefined && hasMajority(column, predicate);
+};
+
+const countEmptyCells = ({ index }: Column, { rows }: CsvTable): number =>
+  rows.filter(({ cells }) => !cells[index]).length;
+
+const findByHeader = (
+  columns: Column[],
+  field: ImportField,
+  table: CsvTable,
+): Column | undefined => {
+  const candidates = columns.flatMap(column => {
+    const match = matchHeader(column.headerKey, field);
+    if (!match) {
+      return [];
+    }
+    const hasType = hasFieldType(column, field, table);
+    // Unreadable cells under a clear header are reported, not replaced by another column.
+    const isHeaderClear =
+      match.kind === 'exact' ||
+      (match.kind === 'partial' && field === 'expiryDate');
+    return hasType || isHeaderClear
+      ? [{ column, hasType, rank: match.rank }]
+      : [];
+  });
+  const isRequired = field === 'name' || field === 'expiryDate';
+  const isText = field === 'name' || !CELL_PREDICATES[field];
+  return sortBy(candidates, [
+    ({ hasType }) => isRequired && !hasType,
+    // Of "Domain" and "Unicode domain", or "registrar" and "registrar_name", one may have gaps.
+    ({ column }) => isText && countEmptyCells(column, table),
+    ({ rank }) => rank,
+    // A timestamp's day in UTC can differ from the written day.
+    ({ column }) => !hasMajority(column, isWrittenDate),
+    ({ column }) => column.headerKey.length,
+  ])[0]?.column;
+};
+
+const getMedianDate = ({ samples }: Column): string | undefined => {
+  const dates = samples.flatMap(cell => getAnyDate(parseDateCell(cell)) ?? []);
+  return dates.sort()[Math.floor(dates.length / 2)];
+};
+
+const findByContent = (
+  columns: Column[],
+  field: 'name' | 'expiryDate',
+): Column | undefined => {
+  const candidates = columns.filter(
+    ({ headerKey }) => !isExcludedHeader(headerKey, field),
+  );
+  if (field === 'expiryDate') {
+    // A domain's other dates precede its expiry.
+    return maxBy(
+      candidates.filter(column => hasMajority(column, isWrittenDate)),
+      getMedianDate,
+    );
+  }
+  // Registrars and name servers repeat from row to row; domain names do not.
+  return maxBy(
+    candidates.filter(column =>
+      hasMajority(column, cell => isHostname(cell) && !NAME_SERVER.test(cell)),
+    ),
+    ({ samples }) => new Set(samples).size,
+  );
+};
+
+/** Maps columns by header, then finds a missing name or expiry column by its cells. */
+export const detectColumns = (table: CsvTable): ColumnMapping => {
+  const mapping: ColumnMapping = {};
+  let unmappedColumns: Column[] = table.columns.map((_, index) => ({
+    index,
+    headerKey: getHeaderKey(table.header?.[index] ?? ''),
+    samples: getColumnSamples(table.rows, index, SAMPLE_COUNT),
+  }));
+  const mapColumn = (field: ImportField, column: Column | undefined) => {
+    if (column) {
+      mapping[field] = column.index;
+      unmappedColumns = unmappedColumns.filter(other => other !== column);
+    }
+  };
+
+  for (const field of Object.keys(HEADER_TERMS) as ImportField[]) {
+    mapColumn(field, findByHeader(unmappedColumns, field, table));
+  }
+  for (const field of ['name', 'expiryDate'] as const) {
+    if (mapping[field] === undefined) {
+      mapColumn(field, findByContent(unmappedColumns, field));
+    }
+  }
+  return mapping;
+};

@@ -1,0 +1,127 @@
+import type {
+  ColumnMapping,
+  CsvImportOptions,
+  CsvTable,
+  ImportField,
+} from '../../../types/import';
+import {
+  FIELD_LABELS,
+  FIELDS,
+  isExportHeader,
+  splitTags,
+} from '../../export/csvFormat';
+import { formatExcerpt } from '../formatExcerpt';
+import type { SourceRecord } from '../validateRecords';
+import type { SourceColumn, ValuesOrQuestion } from './columnFormat';
+import { readCostColumns } from './costColumns';
+import { getPossibleDateOrders, readDateColumn } from './dateColumn';
+import { parseBooleanCell, parseCategoryCell } from './textCells';
+
+const UNMAPPED_INDEX = -1;
+
+const splitForeignTags = (cell: string): string[] => cell.split(/[,;|\n]/);
+
+/** An undefined value stands for an empty or an unreadable cell. */
+const readColumns = (
+  table: CsvTable,
+  mapping: ColumnMapping,
+  options: CsvImportOptions,
+): Record<ImportField, ValuesOrQuestion<unknown>> => {
+  const getColumn = (field: ImportField): SourceColumn => {
+    const index = mapping[field] ?? UNMAPPED_INDEX;
+    return {
+      index,
+      label: table.columns[index]?.label ?? '',
+      cells:
+        index === UNMAPPED_INDEX
+          ? []
+          : table.rows.map(({ cells }) => cells[index] ?? ''),
+    };
+  };
+  const readCells = (
+    field: ImportField,
+    parseCell: (cell: string) => unknown,
+  ) => ({
+    values: getColumn(field).cells.map(cell =>
+      cell ? parseCell(cell) : undefined,
+    ),
+  });
+  const expiryColumn = getColumn('expiryDate');
+  const dateOrders = getPossibleDateOrders(expiryColumn.cells, options.now);
+  return {
+    name: readCells('name', String),
+    expiryDate: readDateColumn(expiryColumn, dateOrders, options),
+    registrationDate: readDateColumn(
+      getColumn('registrationDate'),
+      dateOrders,
+      options,
+    ),
+    ...readCostColumns(
+      getColumn('renewalCost'),
+      getColumn('currency').cells,
+      options,
+    ),
+    registrar: readCells('registrar', String),
+    category: readCells('category', parseCategoryCell),
+    tags: readCells(
+      'tags',
+      isExportHeader(table.header) ? splitTags : splitForeignTags,
+    ),
+    notes: readCells('notes', String),
+    autoRenew: readCells('autoRenew', parseBooleanCell),
+    whoisPrivacy: readCells('whoisPrivacy', parseBooleanCell),
+    willRenew: readCells('willRenew', parseBooleanCell),
+    statusCheckEnabled: readCells('statusCheckEnabled', parseBooleanCell),
+  };
+};
+
+/** Returns a check for a row whose cells were shifted by an unquoted delimiter. */
+const createShiftCheck = ({
+  columns,
+  rows,
+}: CsvTable): ((cells: string[]) => boolean) => {
+  const columnCount = columns.length;
+  // If the last column can be empty, an empty extra cell may have been shifted out of it.
+  const isLastColumnOptional = rows.some(
+    ({ cells }) => cells.length === columnCount && !cells[columnCount - 1],
+  );
+  return cells =>
+    cells.length > columnCount &&
+    (isLastColumnOptional || cells.slice(columnCount).some(Boolean));
+};
+
+/** Converts the mapped cells of each row to field values. Other cells are not copied. */
+export const readRecords = (
+  table: CsvTable,
+  mapping: ColumnMapping,
+  options: CsvImportOptions,
+): ValuesOrQuestion<SourceRecord> => {
+  const columns = readColumns(table, mapping, options);
+  const question = Object.values(columns).find(
+    column => column.question,
+  )?.question;
+  if (question) {
+    return { question };
+  }
+  const fields = FIELDS.filter(field => columns[field].values?.length);
+  const isShifted = createShiftCheck(table);
+
+  const records = table.rows.map(({ rowNumber, cells }, rowIndex) => {
+    const record: SourceRecord = { position: rowNumber, values: {} };
+    if (isShifted(cells)) {
+      record.error =
+        ' has more cells than the header. Put quotation marks around any value that contains the separator.';
+    }
+    for (const field of fields) {
+      const value = columns[field].values?.[rowIndex];
+      record.values[field] = value;
+      const unreadableCell =
+        value === undefined && cells[mapping[field] ?? UNMAPPED_INDEX];
+      if (unreadableCell) {
+        record.error ??= `: ${FIELD_LABELS[field]} “${formatExcerpt(unreadableCell)}” is not recognised`;
+      }
+    }
+    return record;
+  });
+  return { values: records };
+};
