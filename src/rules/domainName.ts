@@ -1,5 +1,5 @@
-import memoize from 'lodash/memoize';
-import { toASCII, toUnicode } from 'tr46';
+import punycode from 'punycode/';
+import { toUnicode } from 'tr46';
 
 interface DomainName {
   /** The spelling that the user typed, normalised. */
@@ -25,11 +25,6 @@ const HOSTNAME =
 // The lookahead keeps "www" where it is the registered label, as in www.com.
 const WWW_PREFIX = /^(?:www\.)+(?=[^.]+\.)/;
 
-// tr46 is slow, so each name is converted once, and only if it needs conversion.
-const convertToAscii = memoize((host: string): string | null =>
-  toASCII(host, IDNA_OPTIONS),
-);
-
 const extractHost = (input: string): string => {
   const address = input
     .replace(INVISIBLE_CHARACTERS, '')
@@ -38,37 +33,38 @@ const extractHost = (input: string): string => {
   return address.slice(0, address.search(PORT_OR_PATH_START));
 };
 
-const normalizeHost = (host: string): string => {
-  const mappedHost = NON_ASCII_CHARACTER.test(host)
-    ? toUnicode(host).domain
-    : host.toLowerCase();
-  return mappedHost.replace(/\.$/, '').replace(WWW_PREFIX, '');
+/** Applies IDNA mapping and validation. tr46 is slow, so plain ASCII bypasses it. */
+const mapHost = (host: string): string | null => {
+  const isAscii = !NON_ASCII_CHARACTER.test(host);
+  const lowerCaseHost = host.toLowerCase();
+  if (isAscii && !lowerCaseHost.includes('xn--')) {
+    return lowerCaseHost;
+  }
+  const { domain, error } = toUnicode(host, IDNA_OPTIONS);
+  if (error) {
+    return null;
+  }
+  return isAscii ? lowerCaseHost : domain;
 };
+
+/** The punycode form of a normalised `name`. */
+export const getAsciiName = (name: string): string =>
+  NON_ASCII_CHARACTER.test(name) ? punycode.toASCII(name) : name;
+
+/** The Unicode form of a normalised `name`. */
+export const getUnicodeName = (name: string): string =>
+  name.includes('xn--') ? punycode.toUnicode(name) : name;
 
 /** Reads a typed name or a pasted URL. Returns null if it is not a valid hostname. */
 export const parseDomainName = (input: string): DomainName | null => {
   const host = extractHost(input);
-  if (host.length > MAX_UNMAPPED_LENGTH) {
+  const mappedHost = host.length > MAX_UNMAPPED_LENGTH ? null : mapHost(host);
+  if (mappedHost === null) {
     return null;
   }
-  const name = normalizeHost(host);
-  const isInternational =
-    NON_ASCII_CHARACTER.test(name) || name.includes('xn--');
-  const asciiName = isInternational ? convertToAscii(name) : name;
-  if (
-    asciiName === null ||
-    asciiName.length > MAX_NAME_LENGTH ||
-    !HOSTNAME.test(asciiName)
-  ) {
-    return null;
-  }
-  return { name, asciiName };
+  const name = mappedHost.replace(/\.$/, '').replace(WWW_PREFIX, '');
+  const asciiName = getAsciiName(name);
+  const isValid =
+    asciiName.length <= MAX_NAME_LENGTH && HOSTNAME.test(asciiName);
+  return isValid ? { name, asciiName } : null;
 };
-
-/** The punycode form of a `name` that `parseDomainName` returned. */
-export const getAsciiName = (name: string): string =>
-  NON_ASCII_CHARACTER.test(name) ? (convertToAscii(name) ?? name) : name;
-
-/** The Unicode form of a `name` that `parseDomainName` returned. */
-export const getUnicodeName = (name: string): string =>
-  name.includes('xn--') ? toUnicode(name).domain : name;
