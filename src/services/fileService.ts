@@ -13,7 +13,10 @@ export interface TextFile {
 export interface FileService {
   /** Opens the system picker. A file over `maxByteCount` is not read. */
   pickTextFile(maxByteCount: number): Promise<PickFileResult>;
-  /** Writes `file` to the cache directory and opens the share sheet. */
+  /**
+   * Writes `file` to the cache directory and opens the share sheet. Android does not
+   * report cancellation, so there the result is always 'shared'.
+   */
   shareTextFile(file: TextFile): Promise<'shared' | 'cancelled'>;
   /** Deletes the files that `shareTextFile` wrote. */
   deleteSharedFiles(): Promise<void>;
