@@ -1,6 +1,11 @@
 import type { ExpiryState, IsoDate } from '../types/domain';
 import { formatCount } from '../utils/formatNumber';
-import { countDaysBetween } from '../utils/isoDate';
+import {
+  addDays,
+  countDaysBetween,
+  MAX_DATE,
+  MIN_DATE,
+} from '../utils/isoDate';
 
 const EXPIRING_SOON_DAY_COUNT = 30;
 
@@ -19,6 +24,23 @@ export const getExpiryState = (daysLeft: number): ExpiryState => {
   }
   return daysLeft <= EXPIRING_SOON_DAY_COUNT ? 'expiringSoon' : 'active';
 };
+
+/** The expiry dates that have `state`, inclusive. Filters compare these instead of counting days. */
+export const getExpiryStateRange = (
+  state: ExpiryState,
+  today: IsoDate,
+): { start: IsoDate; end: IsoDate } =>
+  ({
+    expired: { start: MIN_DATE, end: addDays(today, -1) },
+    expiringSoon: {
+      start: today,
+      end: addDays(today, EXPIRING_SOON_DAY_COUNT),
+    },
+    active: {
+      start: addDays(today, EXPIRING_SOON_DAY_COUNT + 1),
+      end: MAX_DATE,
+    },
+  })[state];
 
 export const formatDaysLeft = (daysLeft: number): string => {
   if (daysLeft > 0) {

@@ -2,15 +2,18 @@ import dayjs from 'dayjs';
 import type { IsoDate } from '../types/domain';
 
 export const MIN_DATE = '1900-01-01';
-const MAX_DATE = '9999-12-31';
-const MS_PER_DAY = 86_400_000;
+export const MAX_DATE = '9999-12-31';
+export const MS_PER_DAY = 86_400_000;
+const MAX_TIMESTAMP = Date.parse(MAX_DATE);
 
 // `Date.parse` reads `YYYY-MM-DD` as UTC, so daylight saving cannot affect these two.
 export const countDaysBetween = (start: IsoDate, end: IsoDate): number =>
   (Date.parse(end) - Date.parse(start)) / MS_PER_DAY;
 
 export const addDays = (date: IsoDate, dayCount: number): IsoDate =>
-  new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+  new Date(Math.min(Date.parse(date) + dayCount * MS_PER_DAY, MAX_TIMESTAMP))
+    .toISOString()
+    .slice(0, 10);
 
 /** The calendar day of `instant` in the device's time zone. */
 export const toIsoDate = (instant: Date): IsoDate =>

@@ -1,0 +1,67 @@
+import type { Domain } from '../../types/domain';
+import type {
+  PlannedNotification,
+  ScheduledReminder,
+} from '../../types/reminder';
+import { groupByKey } from '../../utils/groupByKey';
+import { addDays, MS_PER_DAY, toIsoDate } from '../../utils/isoDate';
+import { groupByExpiryDate, isLettingExpire } from './reminderDays';
+
+const getExpiryDate = (fireAt: string, leadDays: number): string =>
+  addDays(toIsoDate(new Date(fireAt)), leadDays);
+
+/** One record for each reminder that `notifications` deliver on its exact day. */
+export const listScheduledReminders = (
+  notifications: PlannedNotification[],
+  domains: Domain[],
+  allLeadDays: number[],
+): ScheduledReminder[] => {
+  const domainsByExpiry = groupByExpiryDate(domains);
+  return notifications.flatMap(({ id: notificationId, fireAt }) =>
+    allLeadDays.flatMap(leadDays => {
+      const dueDomains =
+        domainsByExpiry.get(getExpiryDate(fireAt, leadDays)) ?? [];
+      return dueDomains.map(({ id: domainId }) => ({
+        domainId,
+        leadDays,
+        notificationId,
+        fireAt,
+      }));
+    }),
+  );
+};
+
+/**
+ * Android delivers an inexact alarm late, so a notification can be due and still
+ * pending. Returns the records of those whose domains are unchanged, by notification id.
+ */
+export const findOverdueReminders = (
+  pendingReminders: ScheduledReminder[],
+  domainsById: Map<string, Domain>,
+  now: Date,
+): Map<string, ScheduledReminder[]> => {
+  // An alarm more than a day late was cancelled by a force-stop and will never fire.
+  const earliestFireAt = new Date(now.getTime() - MS_PER_DAY).toISOString();
+  const latestFireAt = now.toISOString();
+  const isUnchanged = ({
+    domainId,
+    fireAt,
+    leadDays,
+  }: ScheduledReminder): boolean => {
+    const domain = domainsById.get(domainId);
+    return (
+      domain?.expiryDate === getExpiryDate(fireAt, leadDays) &&
+      domain.updatedAt <= fireAt &&
+      !isLettingExpire(domain)
+    );
+  };
+  const dueReminders = groupByKey(
+    pendingReminders.filter(
+      ({ fireAt }) => fireAt > earliestFireAt && fireAt <= latestFireAt,
+    ),
+    reminder => reminder.notificationId,
+  );
+  return new Map(
+    [...dueReminders].filter(([, reminders]) => reminders.every(isUnchanged)),
+  );
+};
