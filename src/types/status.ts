@@ -18,3 +18,13 @@ export interface StatusResult {
 
 /** Results by domain id. */
 export type StatusResults = Record<string, StatusResult | undefined>;
+
+export interface HttpResponse {
+  httpCode: number;
+  responseMs: number;
+  checkedUrl: string;
+  redirectUrl: string | null;
+}
+
+/** 'disconnected' means that the device, not the domain, had no connection. */
+export type ProbeResult = HttpResponse | 'unreachable' | 'disconnected';
