@@ -1,0 +1,167 @@
+import noop from 'lodash/noop';
+import { getAsciiName } from '../../rules/domainName';
+import { createStatusResult, isResultFresh } from '../../rules/status';
+import type { CheckOutcome } from '../../services/reachability/checkQueue';
+import { probeDomain } from '../../services/reachability/probeDomain';
+import { selectDomain } from '../selectors/domainSelectors';
+import {
+  selectSortedDomains,
+  selectVisibleDomains,
+} from '../selectors/listSelectors';
+import {
+  selectIsCheckPending,
+  selectStatusResult,
+} from '../selectors/statusSelectors';
+import {
+  batchMerged,
+  checkEnded,
+  checksCancelled,
+  checksSkipped,
+  checkStarted,
+  listStatusResults,
+  runExtended,
+  runStepFinished,
+  runStepStarted,
+} from '../slices/statusSlice';
+import type { AppThunk, RootState } from '../store';
+
+export type CheckThunk = AppThunk<Promise<CheckOutcome>>;
+
+const BATCH_SIZE = 100;
+
+const writeResults =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, getState, { storage, enqueueWrite }) => {
+    dispatch(batchMerged());
+    return enqueueWrite(() =>
+      storage.write({
+        status: JSON.stringify(listStatusResults(getState().status)),
+      }),
+    );
+  };
+
+const enqueueCheck =
+  (domainId: string): CheckThunk =>
+  (dispatch, getState, { services, checkQueue }) => {
+    const getName = (): string | undefined =>
+      selectDomain(getState(), domainId)?.name;
+    dispatch(checkStarted(domainId));
+    return checkQueue.enqueueCheck(domainId, async signal => {
+      const name = getName();
+      const probe =
+        name === undefined
+          ? null
+          : await probeDomain(getAsciiName(name), signal, services);
+      if (signal.aborted) {
+        return 'cancelled';
+      }
+      // The domain may have been renamed or deleted during the probe.
+      const result =
+        probe && getName() === name
+          ? createStatusResult(
+              domainId,
+              probe,
+              services.clock.getNow().toISOString(),
+            )
+          : null;
+      dispatch(checkEnded({ domainId, result }));
+      return probe === 'disconnected' ? 'disconnected' : 'finished';
+    });
+  };
+
+/** Unfinished checks keep their earlier results. */
+export const cancelChecks =
+  (): AppThunk =>
+  (dispatch, _getState, { checkQueue }) => {
+    checkQueue.cancelAll();
+    dispatch(checksCancelled());
+  };
+
+const markPendingChecksUnknown =
+  (): AppThunk =>
+  (dispatch, getState, { services }) => {
+    const state = getState();
+    const checkedAt = services.clock.getNow().toISOString();
+    const results = state.domains
+      .filter(({ id }) => selectIsCheckPending(state, id))
+      .map(({ id }) => createStatusResult(id, 'disconnected', checkedAt));
+    dispatch(checksSkipped(results));
+  };
+
+const enqueueRunStep =
+  (domainId: string): CheckThunk =>
+  (dispatch, getState, { checkQueue }) =>
+    checkQueue.enqueueRunStep(async signal => {
+      const check = dispatch(enqueueCheck(domainId));
+      dispatch(runStepStarted());
+      const outcome = await check;
+      if (signal.aborted) {
+        return 'cancelled';
+      }
+      if (outcome === 'disconnected') {
+        dispatch(markPendingChecksUnknown());
+        dispatch(cancelChecks());
+        return outcome;
+      }
+      dispatch(runStepFinished());
+      if (Object.keys(getState().status.batch).length >= BATCH_SIZE) {
+        // The write at the end of the run includes this batch and reports a failure.
+        dispatch(writeResults()).catch(noop);
+      }
+      return outcome;
+    });
+
+/** Checks one domain ahead of any run. Rejects if the result cannot be stored. */
+export const checkDomainNow =
+  (domainId: string): CheckThunk =>
+  async dispatch => {
+    const outcome = await dispatch(enqueueCheck(domainId));
+    await dispatch(writeResults());
+    return outcome;
+  };
+
+/** Starts a run, or extends the current one. Rejects if the results cannot be stored. */
+export const checkDomains =
+  (domainIds: string[]): CheckThunk =>
+  async (dispatch, getState) => {
+    const { run } = getState().status;
+    const addedIds = domainIds.filter(id => run?.indexById[id] === undefined);
+    if (addedIds.length === 0) {
+      return 'cancelled';
+    }
+    dispatch(runExtended(addedIds));
+    const outcomes = await Promise.all(
+      addedIds.map(id => dispatch(enqueueRunStep(id))),
+    );
+    await dispatch(writeResults());
+    if (outcomes.includes('disconnected')) {
+      return 'disconnected';
+    }
+    return outcomes.includes('cancelled') ? 'cancelled' : 'finished';
+  };
+
+/** In list order, followed by the domains that the current filter hides. */
+const selectCheckableIds = (state: RootState): string[] =>
+  [...new Set([...selectVisibleDomains(state), ...selectSortedDomains(state)])]
+    .filter(domain => domain.statusCheckEnabled)
+    .map(domain => domain.id);
+
+export const checkAllDomains = (): CheckThunk => (dispatch, getState) =>
+  dispatch(checkDomains(selectCheckableIds(getState())));
+
+/** Like `checkAllDomains`, but reuses results newer than `statusCacheMinutes`. */
+export const checkStaleDomains =
+  (): CheckThunk =>
+  (dispatch, getState, { services }) => {
+    const state = getState();
+    const now = services.clock.getNow();
+    const staleIds = selectCheckableIds(state).filter(
+      id =>
+        !isResultFresh(
+          selectStatusResult(state, id),
+          state.settings.statusCacheMinutes,
+          now,
+        ),
+    );
+    return dispatch(checkDomains(staleIds));
+  };
