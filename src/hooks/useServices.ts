@@ -1,0 +1,8 @@
+import { createContext } from 'react';
+import type { AppServices } from '../services/appServices';
+import { useRequiredContext } from '../utils/useRequiredContext';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export const useServices = (): AppServices =>
+  useRequiredContext(ServicesContext, 'ServicesContext');

@@ -1,0 +1,110 @@
+import { memo } from 'react';
+import type { RefObject } from 'react';
+import { StyleSheet } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import { Checkmark } from '../../../../components/ui/Checkmark';
+import { IconCircle } from '../../../../components/ui/IconCircle';
+import { useRootNavigation } from '../../../../hooks/useRootNavigation';
+import { useAppDispatch, useAppSelector } from '../../../../state/hooks';
+import {
+  selectIsSelecting,
+  selectSelectedIdSet,
+} from '../../../../state/selectors/listSelectors';
+import { selectionToggled } from '../../../../state/slices/listSlice';
+import { CATEGORY_APPEARANCE } from '../../../../theme/domainAppearance';
+import { useLayoutSize } from '../../../../theme/layout';
+import { shadows } from '../../../../theme/shadows';
+import { radii, spacing } from '../../../../theme/spacing';
+import { useTheme } from '../../../../theme/themes';
+import type { Domain } from '../../../../types/domain';
+import { useRowActions } from '../../hooks/useRowActions';
+import { useRowSummary } from '../../hooks/useRowSummary';
+import { DomainRowText } from './DomainRowText';
+import { SwipeableRow } from './SwipeableRow';
+
+interface Props {
+  domain: Domain;
+  closeOpenRowRef: RefObject<(() => void) | null>;
+}
+
+export const DomainRow = memo<Props>(({ domain, closeOpenRowRef }) => {
+  const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
+  const { colors } = useTheme();
+  const { isNarrow } = useLayoutSize();
+  const isSelecting = useAppSelector(selectIsSelecting);
+  const isSelected = useAppSelector(state =>
+    selectSelectedIdSet(state).has(domain.id),
+  );
+  const summary = useRowSummary(domain);
+  const { leadingActions, trailingActions } = useRowActions(domain);
+
+  const toggleSelection = (): void => {
+    dispatch(selectionToggled(domain.id));
+  };
+  const openDetail = (): void => {
+    closeOpenRowRef.current?.();
+    navigation.navigate('DomainDetail', { domainId: domain.id });
+  };
+  const spokenActions = isSelecting
+    ? []
+    : [
+        ...leadingActions,
+        ...trailingActions,
+        { label: 'Select', onPress: toggleSelection },
+      ];
+
+  return (
+    <SwipeableRow
+      itemKey={domain.id}
+      isEnabled={!isSelecting}
+      leadingActions={leadingActions}
+      trailingActions={trailingActions}
+      closeOpenRowRef={closeOpenRowRef}
+    >
+      <Pressable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-label={summary.spokenText}
+        aria-checked={isSelecting ? isSelected : undefined}
+        accessibilityActions={spokenActions.map(({ label }) => ({
+          name: label,
+          label,
+        }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          spokenActions
+            .find(({ label }) => label === nativeEvent.actionName)
+            ?.onPress()
+        }
+        onPress={isSelecting ? toggleSelection : openDetail}
+        onLongPress={toggleSelection}
+        style={({ pressed }) => [
+          styles.card,
+          pressed && styles.pressed,
+          {
+            backgroundColor: colors.surface,
+            borderColor: isSelected ? colors.primary : colors.surface,
+          },
+        ]}
+      >
+        {isSelecting && <Checkmark isChecked={isSelected} />}
+        {!isSelecting && !isNarrow && (
+          <IconCircle {...CATEGORY_APPEARANCE[domain.category]} size={44} />
+        )}
+        <DomainRowText domain={domain} summary={summary} />
+      </Pressable>
+    </SwipeableRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md - 2,
+    borderWidth: 2,
+    borderRadius: radii.card,
+    boxShadow: shadows.card,
+  },
+  pressed: { transform: [{ scale: 0.98 }] },
+});

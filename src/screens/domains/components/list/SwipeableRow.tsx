@@ -1,0 +1,122 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import type { FC, ReactElement, ReactNode, RefObject } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ViewStyle } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { layout } from '../../../../theme/layout';
+import { spacing } from '../../../../theme/spacing';
+import { SwipeButton } from './SwipeButton';
+import type { SwipeAction } from './SwipeButton';
+
+interface Props {
+  /** Changes when the list recycles this row for another item. */
+  itemKey: string;
+  isEnabled: boolean;
+  leadingActions: SwipeAction[];
+  trailingActions: SwipeAction[];
+  /** Shared by all rows, so that opening one closes the other. */
+  closeOpenRowRef: RefObject<(() => void) | null>;
+  children: ReactNode;
+}
+
+const BUTTON_WIDTH = 80;
+// Two larger buttons would not fit on a 320 pt screen.
+const MAX_BUTTON_SCALE = 1.6;
+
+export const SwipeableRow: FC<Props> = ({
+  itemKey,
+  isEnabled,
+  leadingActions,
+  trailingActions,
+  closeOpenRowRef,
+  children,
+}) => {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const buttonWidth =
+    BUTTON_WIDTH *
+    Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_BUTTON_SCALE);
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [
+    itemKey,
+    isEnabled,
+  ]);
+
+  const closeRow = useCallback((): void => swipeableRef.current?.close(), []);
+
+  // A recycled row would otherwise show its open actions on another item.
+  useLayoutEffect(() => {
+    if (closeOpenRowRef.current === closeRow) {
+      closeOpenRowRef.current = null;
+      swipeableRef.current?.reset();
+      // `reset` leaves the tap-to-close gesture enabled, which would consume the next tap.
+      closeRow();
+    }
+  }, [closeOpenRowRef, closeRow, isEnabled, itemKey]);
+
+  const revealActions = (): void => {
+    if (closeOpenRowRef.current !== closeRow) {
+      closeOpenRowRef.current?.();
+      closeOpenRowRef.current = closeRow;
+    }
+    setIsRevealed(true);
+  };
+
+  const runAction = (action: SwipeAction): void => {
+    closeRow();
+    action.onPress();
+  };
+
+  // The buttons mount only once a swipe starts, but the swipe needs their width before that.
+  const renderActions = (
+    actions: SwipeAction[],
+    sideStyle: ViewStyle,
+  ): ReactElement => (
+    <View
+      style={[
+        styles.actions,
+        sideStyle,
+        { width: actions.length * buttonWidth },
+      ]}
+    >
+      {isRevealed &&
+        actions.map(action => (
+          <SwipeButton
+            key={action.label}
+            {...action}
+            onPress={() => runAction(action)}
+          />
+        ))}
+    </View>
+  );
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      enabled={isEnabled}
+      overshootFriction={8}
+      leftThreshold={40}
+      rightThreshold={40}
+      renderLeftActions={() => renderActions(leadingActions, styles.leading)}
+      renderRightActions={() => renderActions(trailingActions, styles.trailing)}
+      onSwipeableOpenStartDrag={revealActions}
+      onSwipeableWillOpen={revealActions}
+      onSwipeableClose={() => setIsRevealed(false)}
+      containerStyle={layout.readableWidth}
+      childrenContainerStyle={styles.content}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  actions: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  leading: { marginLeft: spacing.lg, marginRight: -spacing.sm },
+  trailing: { marginLeft: -spacing.sm, marginRight: spacing.lg },
+});
