@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import type { FC } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { AppContent } from './src/app/AppContent';
+import { ThemeProvider } from './src/app/providers/ThemeProvider';
+import { ErrorBoundary } from './src/app/recovery/ErrorBoundary';
+import { ToastHost } from './src/components/modals/ToastHost';
+import { ServicesContext } from './src/hooks/useServices';
+import type { AppServices } from './src/services/appServices';
+import { createAppStore } from './src/state/store';
+
+interface Props {
+  services: AppServices;
+}
+
+export const App: FC<Props> = ({ services }) => {
+  const [store] = useState(() => createAppStore(services));
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <StoreProvider store={store}>
+            <ThemeProvider>
+              <ErrorBoundary>
+                <AppContent />
+              </ErrorBoundary>
+              <ToastHost />
+            </ThemeProvider>
+          </StoreProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};

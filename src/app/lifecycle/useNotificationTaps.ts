@@ -1,0 +1,36 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useOverlays } from '../../components/modals/overlayContext';
+import { useOpenFilteredList } from '../../hooks/useOpenFilteredList';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useServices } from '../../hooks/useServices';
+import { findNotificationDomains } from '../../rules/reminders/notificationId';
+import { useAppStore } from '../../state/hooks';
+
+export const useNotificationTaps = (): void => {
+  const store = useAppStore();
+  const navigation = useRootNavigation();
+  const { notifier } = useServices();
+  const { closeAllOverlays } = useOverlays();
+  const openFilteredList = useOpenFilteredList();
+
+  const handleTap = useEffectEvent((notificationId: string): void => {
+    const { domains, settings } = store.getState();
+    const domainIds = findNotificationDomains(
+      notificationId,
+      domains,
+      settings.leadDays,
+    ).map(({ id }) => id);
+    // The test notification has no domains, nor has one whose domains were deleted or renewed.
+    if (domainIds.length === 0) {
+      return;
+    }
+    closeAllOverlays();
+    if (domainIds.length === 1) {
+      navigation.navigate('DomainDetail', { domainId: domainIds[0] });
+    } else {
+      openFilteredList({ subset: { label: 'From reminder', domainIds } });
+    }
+  });
+
+  useEffect(() => notifier.subscribeToTaps(id => handleTap(id)), [notifier]);
+};
