@@ -147,6 +147,10 @@ module.exports = {
       env: { node: true },
       rules: { 'no-console': 'off' },
     },
+    {
+      files: ['dev/**', 'test/e2e/**', 'test/screenshots/**'],
+      env: { browser: true },
+    },
     { files: ['test/**', '*.test.*'], env: { jest: true, node: true } },
   ],
 };

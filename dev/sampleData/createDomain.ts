@@ -1,0 +1,26 @@
+import { v4 as createId } from 'uuid';
+import type { Domain, IsoDate } from '../../src/types/domain';
+import { addDays, toIsoDate } from '../../src/utils/isoDate';
+
+export const getDateFromToday = (dayCount: number): IsoDate =>
+  addDays(toIsoDate(new Date()), dayCount);
+
+export const createDomain = (overrides: Partial<Domain> = {}): Domain => ({
+  id: createId(),
+  name: 'example.com',
+  registrar: null,
+  registrationDate: null,
+  expiryDate: overrides.expiryDate ?? getDateFromToday(40),
+  renewalCost: null,
+  currency: 'USD',
+  category: 'General',
+  tags: [],
+  notes: '',
+  autoRenew: false,
+  whoisPrivacy: false,
+  willRenew: true,
+  statusCheckEnabled: true,
+  createdAt: '2026-01-01T00:00:00.000Z',
+  updatedAt: '2026-01-01T00:00:00.000Z',
+  ...overrides,
+});
