@@ -42,5 +42,6 @@ export const splitTags = (cell: string): string[] =>
 
 const LOWER_CASE_HEADER = Object.values(FIELD_LABELS).join().toLowerCase();
 
+/** Also true when the user has appended columns to an export. */
 export const isExportHeader = (cells: string[] | null): boolean =>
-  cells?.join().trimEnd().toLowerCase() === LOWER_CASE_HEADER;
+  cells !== null && cells.join().toLowerCase().startsWith(LOWER_CASE_HEADER);

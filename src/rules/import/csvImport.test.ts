@@ -107,6 +107,12 @@ it.each([
   });
 });
 
+it('lists a pasted line that holds two records as invalid', () => {
+  const text =
+    'a.example 2027-03-04\nb.example 2027-03-05 c.example 2028-03-06';
+  expect(parseText(text).invalid).toMatchObject([{ name: 'b.example' }]);
+});
+
 it('reads pasted lines that use different separators', () => {
   const { valid } = parseText(
     'a.example 2027-03-04\nb.example, 5 March 2027\nc.example\tMar 6, 2027',
@@ -141,6 +147,17 @@ it.each([
     valid: [{ name: 'a.example' }],
     invalid: [{ reason: expect.stringContaining(reason) }],
   });
+});
+
+it.each([
+  ['a, b', ['a', 'b']],
+  ['a, b;c', ['a, b', 'c']],
+  ['a\\;b', ['a;b']],
+])('splits the tags %j', (cell, tags) => {
+  expect(
+    parseText(`Domain,Expiry,Tags\na.example,2027-03-04,"${cell}"`).valid[0]
+      .tags,
+  ).toEqual(tags);
 });
 
 it('stores nothing from unmapped columns', () => {

@@ -151,6 +151,13 @@ describe('an invalid record', () => {
     ]);
   });
 
+  it('is one with too many tags', () => {
+    const tags = Array.from({ length: 101 }, (_, index) => `tag${index}`);
+    expect(parseRecords({ ...RECORD, tags }).invalid[0].reason).toBe(
+      'Record 1 has more than 100 tags',
+    );
+  });
+
   it('has its name truncated', () => {
     expect(
       parseRecords({ name: 'a'.repeat(9000) }).invalid[0].name,

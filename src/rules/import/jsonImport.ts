@@ -1,11 +1,16 @@
 import isPlainObject from 'lodash/isPlainObject';
-import type { ImportOptions, JsonImportResult } from '../../types/import';
+import type {
+  ImportOptions,
+  JsonImportResult,
+  RefusedImport,
+} from '../../types/import';
 import { FORMAT_VERSION } from '../export/jsonExport';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { checkJsonLimits } from './jsonLimits';
 import {
   FILE_SIZE_REFUSAL,
   hasDecodingErrors,
+  JSON_ENCODING_REFUSAL,
   refuseAsUnrecognised,
 } from './refusals';
 import { validateRecords } from './validateRecords';
@@ -13,18 +18,28 @@ import type { SourceRecord } from './validateRecords';
 
 type JsonObject = Record<string, unknown>;
 
-/** The user-facing reason for refusing `text`, which is not a JSON object. */
-const describeOtherFormat = (text: string): string => {
+const SYNTAX_REFUSAL = refuseAsUnrecognised(
+  'This file is not valid JSON. It may be damaged or incomplete.',
+);
+
+/** Names what `text` is, given that it does not start as a JSON object. */
+const refuseOtherFormat = (text: string): RefusedImport => {
   const start = text.slice(0, 2000);
   if (start === '') {
-    return 'This file is empty.';
+    return refuseAsUnrecognised('This file is empty.');
   }
   if (hasDecodingErrors(start)) {
-    return 'This is not a UTF-8 text file. Save a backup as UTF-8, or save a spreadsheet as CSV UTF-8 and use Add from spreadsheet.';
+    return JSON_ENCODING_REFUSAL;
   }
-  return /^[^[<]/.test(start) && /[,;\t]/.test(start)
-    ? 'This looks like a spreadsheet, not a Dotkeep backup. Use Add from spreadsheet instead.'
-    : 'This is not a Dotkeep backup. Choose a file made with Export JSON.';
+  if (start.includes('"formatVersion"')) {
+    return SYNTAX_REFUSAL;
+  }
+  const isDelimitedText = /^[^[<]/.test(start) && /[,;\t]/.test(start);
+  return refuseAsUnrecognised(
+    isDelimitedText
+      ? 'This looks like a spreadsheet, not a Dotkeep backup. Use Add from spreadsheet instead.'
+      : 'This is not a Dotkeep backup. Choose a file made with Export JSON.',
+  );
 };
 
 const parseJsonObject = (text: string): JsonObject | null => {
@@ -50,7 +65,7 @@ export const parseJsonImport = (
   // Trimming also removes a byte order mark, which JSON.parse rejects.
   const json = text.trim();
   if (!json.startsWith('{') || json.includes('\0')) {
-    return refuseAsUnrecognised(describeOtherFormat(json));
+    return refuseOtherFormat(json);
   }
   const limitRefusal = checkJsonLimits(json);
   if (limitRefusal) {
@@ -58,9 +73,7 @@ export const parseJsonImport = (
   }
   const file = parseJsonObject(json);
   if (!file) {
-    return refuseAsUnrecognised(
-      'This file is not valid JSON. It may be damaged or incomplete.',
-    );
+    return SYNTAX_REFUSAL;
   }
   const { formatVersion, domains } = file;
   if (formatVersion !== FORMAT_VERSION) {

@@ -45,28 +45,29 @@ const findStringEnd = (text: string, startIndex: number): number => {
  * would become 13 million objects. Does not check the syntax.
  */
 export const checkJsonLimits = (text: string): RefusedImport | null => {
-  const tokenPattern = /["[\]{},]/g;
+  // Skips to the next bracket, comma or quote, passing a short key and value at once.
+  const skipPattern = /[^"[\]{},]*(?:"[^"\\]{0,99}"[^"[\]{},]*){0,2}/y;
   // The number of items seen so far in the open container at each depth.
   const itemCounts = [1];
   let depth = 0;
   let containerCount = 0;
   let tokenCount = 0;
 
-  while (depth >= 0 && tokenPattern.test(text)) {
+  while (depth >= 0 && skipPattern.test(text)) {
     if (
       ++tokenCount > MAX_TOKEN_COUNT ||
       containerCount > MAX_CONTAINER_COUNT
     ) {
       return VALUE_COUNT_REFUSAL;
     }
-    const index = tokenPattern.lastIndex - 1;
+    const index = skipPattern.lastIndex++;
     const token = text[index];
     if (token === '"') {
       const endIndex = findStringEnd(text, index);
       if (endIndex - index - 1 > MAX_VALUE_LENGTH) {
         return VALUE_LENGTH_REFUSAL;
       }
-      tokenPattern.lastIndex = endIndex + 1;
+      skipPattern.lastIndex = endIndex + 1;
     } else if (token === ',') {
       if (++itemCounts[depth] > MAX_DOMAIN_COUNT) {
         return depth === DOMAIN_LIST_DEPTH

@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import * as z from 'zod';
 import type { DomainFields } from '../../types/domain';
 import type {
@@ -6,7 +7,7 @@ import type {
   ParsedImport,
 } from '../../types/import';
 import { getAsciiName } from '../domainName';
-import { domainFieldsSchema } from '../domainSchema';
+import { domainFieldsSchema, MAX_TAG_COUNT } from '../domainSchema';
 import { FIELD_LABELS, FIELDS } from '../export/csvFormat';
 import { formatExcerpt } from './formatExcerpt';
 
@@ -26,6 +27,9 @@ type FieldsResult =
 // Ids become object keys, so text such as "__proto__" must not pass.
 const ID_PATTERN = z.regexes.guid;
 const TIMESTAMP_PATTERN = z.regexes.datetime({ offset: true });
+
+// The compiled schema is about three times faster. Compiled on first use, not at launch.
+const getCompiledSchema = once(() => z.compile(domainFieldsSchema));
 
 const getIfMatching = (value: unknown, pattern: RegExp): string | null =>
   typeof value === 'string' && pattern.test(value) ? value : null;
@@ -49,6 +53,10 @@ const validateFields = (
   if (error) {
     return { error };
   }
+  // The schema validates every tag before it counts them, which is slow for a huge list.
+  if (Array.isArray(values.tags) && values.tags.length > MAX_TAG_COUNT) {
+    return { error: ` has more than ${MAX_TAG_COUNT} tags` };
+  }
   const providedFields: ImportField[] = [];
   const input: Record<string, unknown> = {
     currency: options.defaultCurrency,
@@ -61,7 +69,7 @@ const validateFields = (
       providedFields.push(field);
     }
   }
-  const result = domainFieldsSchema.safeParse(input);
+  const result = getCompiledSchema().safeParse(input);
   return result.success
     ? { fields: result.data, providedFields }
     : { error: formatIssue(result.error.issues[0], providedFields) };

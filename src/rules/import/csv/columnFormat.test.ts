@@ -96,6 +96,7 @@ describe('a cost', () => {
     ['Cost', 'Rs. 1,25,000', 125000, 'INR'],
     ['Cost', '990 руб.', 990, 'RUB'],
     ['Cost', '$12.99 CAD/yr', 12.99, 'CAD'],
+    ['Cost', '1.299E+01', 12.99, 'GBP'],
     ['Cost', 'Free', 0, 'GBP'],
     ['Price (EUR)', '9,5', 9.5, 'EUR'],
     ['costUSD', '9', 9, 'USD'],
@@ -118,6 +119,12 @@ describe('a cost', () => {
       expect(parseCosts('Cost', [cell]).invalid[0].reason).toContain(cell);
     },
   );
+
+  it('is invalid if its symbol contradicts the currency column', () => {
+    expect(parseCosts('Cost;Currency', ['$1500;JPY']).invalid[0].reason).toBe(
+      'Row 2: Currency “JPY” differs from the currency in the cost',
+    );
+  });
 
   it('in "$" has the default currency if that is a dollar', () => {
     expect(

@@ -14,6 +14,7 @@ interface CostCell {
 const UNREADABLE_COST: CostCell = { amounts: {}, currencies: [] };
 const MAX_CELL_LENGTH = 40;
 
+const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e[+-]?\d+$/i;
 const FREE = /^(?:free|gratis|gratuit|kostenlos)$/;
 const YEARLY_SUFFIX =
   /(?:(?:\/|per|pro|par|por) ?(?:y|yr|year|annum|jahr|jaar|an|ano|anno|rok|год|年)| p\.?a)\.?$/;
@@ -39,6 +40,10 @@ const parseNumber = (
 export const parseCostCell = (cell: string): CostCell => {
   if (cell.length > MAX_CELL_LENGTH) {
     return UNREADABLE_COST;
+  }
+  if (SCIENTIFIC_NOTATION.test(cell)) {
+    const amount = Number(cell.replace(',', '.'));
+    return { amounts: { '.': amount, ',': amount }, currencies: [] };
   }
   const match = NUMBER_WITH_AFFIXES.exec(
     normalizeText(cell)

@@ -32,7 +32,15 @@ const createCurrencyQuestion = (
   })),
 });
 
-/** The cost cell takes precedence over the currency column, and that over the header. */
+const hasConflict = (
+  first: CurrencyCandidates,
+  second: CurrencyCandidates,
+): boolean =>
+  first.length > 0 &&
+  second.length > 0 &&
+  !first.some(code => second.includes(code));
+
+/** Combines the cost cell, the currency cell and the header; the cells take precedence. */
 const readCurrencies = (
   costColumn: SourceColumn,
   costCurrencies: CurrencyCandidates[],
@@ -49,7 +57,7 @@ const readCurrencies = (
     currencyCells,
     (costCodes = [], cell = '') => {
       const cellCodes = parseCurrencyCell(cell);
-      return cellCodes
+      return cellCodes && !hasConflict(costCodes, cellCodes)
         ? [costCodes, cellCodes, headerCodes].reduce(narrowCurrencies)
         : [];
     },

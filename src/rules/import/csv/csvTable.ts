@@ -14,6 +14,7 @@ import {
 import { MAX_DOMAIN_COUNT, MAX_FILE_BYTE_COUNT } from '../../limits';
 import { formatExcerpt } from '../formatExcerpt';
 import {
+  CSV_ENCODING_REFUSAL,
   DOMAIN_COUNT_REFUSAL,
   FILE_SIZE_REFUSAL,
   hasDecodingErrors,
@@ -58,9 +59,7 @@ const checkFileType = (text: string): RefusedImport | null => {
     DOCUMENT_SIGNATURES.some(signature => start.startsWith(signature)) ||
     (!isExport && hasDecodingErrors(text))
   ) {
-    return refuseAsUnrecognised(
-      'This is not a UTF-8 CSV file. Open it in your spreadsheet app, save it as CSV UTF-8 and try again.',
-    );
+    return CSV_ENCODING_REFUSAL;
   }
   return JSON_START.test(start)
     ? refuseAsUnrecognised(

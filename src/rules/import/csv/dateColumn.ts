@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import memoize from 'lodash/memoize';
 import type { IsoDate } from '../../../types/domain';
 import type { CsvImportOptions, DateOrder } from '../../../types/import';
 import { addYears, toIsoDate } from '../../../utils/isoDate';
@@ -44,7 +45,8 @@ export const readDateColumn = (
 ): ValuesOrQuestion<IsoDate | undefined> => {
   const chosenOrder = dateOrder?.[index];
   return resolveColumn(
-    cells.map(parseDateCell),
+    // Domains bought together share their dates.
+    cells.map(memoize(parseDateCell)),
     chosenOrder ? [chosenOrder] : possibleOrders,
     (rowIndex, alternatives) => ({
       text: `Which date is ${cells[rowIndex]} in “${label}”?`,

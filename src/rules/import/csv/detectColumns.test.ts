@@ -50,6 +50,16 @@ it.each([
     { name: 1, expiryDate: 2 },
   ],
   [
+    'gaps in the best-named columns',
+    'Domain,Website,Notes,Comment\na.example,b.example,,x\n,c.example,y,x',
+    { name: 0, notes: 2 },
+  ],
+  [
+    'a past renewal date and an id',
+    'Domain,Renewed on,Registry ID,Date\na.example,2026-03-04,1234567890,2027-03-04',
+    { name: 0, expiryDate: 3 },
+  ],
+  [
     'foreign categories',
     'Domain,Expiry,Category\na.example,2027-03-04,Business\nb.example,2027-03-04,Idle',
     { name: 0, expiryDate: 1 },

@@ -59,8 +59,14 @@ const hasFieldType = (
   return predicate !== undefined && hasMajority(column, predicate);
 };
 
-const countEmptyCells = ({ index }: Column, { rows }: CsvTable): number =>
-  rows.filter(({ cells }) => !cells[index]).length;
+/** A Unicode name column may be filled only for international names. */
+const lacksValues = (
+  { index, headerKey, samples }: Column,
+  { rows }: CsvTable,
+): boolean =>
+  /unicode|utf8/.test(headerKey)
+    ? rows.some(({ cells }) => !cells[index])
+    : samples.length === 0;
 
 const findByHeader = (
   columns: Column[],
@@ -82,11 +88,9 @@ const findByHeader = (
       : [];
   });
   const isRequired = field === 'name' || field === 'expiryDate';
-  const isText = field === 'name' || !CELL_PREDICATES[field];
   return sortBy(candidates, [
     ({ hasType }) => isRequired && !hasType,
-    // Of "Domain" and "Unicode domain", or "registrar" and "registrar_name", one may have gaps.
-    ({ column }) => isText && countEmptyCells(column, table),
+    ({ column }) => lacksValues(column, table),
     ({ rank }) => rank,
     // A timestamp's day in UTC can differ from the written day.
     ({ column }) => !hasMajority(column, isWrittenDate),

@@ -29,11 +29,12 @@ export const HEADER_TERMS: Record<ImportField, HeaderTerms> = {
       сумма 金額 金额`,
     exclusions: `purchase paid bought initial acquisition registration transfer privacy misc
       redemption restore asking sale sell sold buy binprice floor reserve offer valuation
-      month hosting ssl kauf achat compra vent`,
+      feed month hosting ssl kauf achat compra vent`,
   },
   expiryDate: {
     synonyms: `expirydate expirationdate expiredate expir expdate validuntil validto paiduntil
       paidtill registereduntil registryendsat ablauf läuftab gültigbis laufzeitende
+      registriertbis bezahltbis laufzeitbis válidohasta válidoaté valablejusqu geldigtot
       échéance datedefin vencimiento vencimento caduc validade scadenza verval verloop
       wygaś wygasa ważnado ważności utgång utløp udløb bitiş окончани истечени истека
       оплачендо действуетдо закінчення 有効期限 更新期限 期限 満了 到期 过期 만료`,
@@ -42,7 +43,7 @@ export const HEADER_TERMS: Record<ImportField, HeaderTerms> = {
       rinnovo verleng продлени срок`,
     exclusions: `ssl tls certificat hosting privacy protection grace redemption notice remind
       days status last previous updated modified changed checked transfer ownership
-      geändert aktualisiert`,
+      renewed geändert aktualisiert`,
   },
   registrationDate: {
     synonyms: `registrationdate registeredon dateregistered registrycreatedat
@@ -51,7 +52,7 @@ export const HEADER_TERMS: Record<ImportField, HeaderTerms> = {
       creación criação criado creazione alta rejestracj utworz kayıt регистрац создан реєстрац
       登録 取得 注册 註冊 등록`,
     exclusions:
-      'updated price cost fee zip postal phone fax registrant registrarid registryid registrationid',
+      'updated price cost fee zip postal phone fax registrant createdby id',
   },
   currency: {
     synonyms: `currency currencycode währung devise moneda moeda valuta waluta parabirimi

@@ -34,7 +34,8 @@ export const splitPastedLine = (line: string): string[] => {
   const name = (isNameLast ? words.pop() : words.shift()) ?? '';
   const remainder = words.join(' ');
   const dates = isWrittenDate(remainder) ? [remainder] : findDates(words);
-  if (dates.length === 0) {
+  const hasSeveralRecords = dates.length > 1 && words.some(isHostname);
+  if (dates.length === 0 || hasSeveralRecords) {
     return isHostname(name) ? [name, remainder] : [line];
   }
   // Latest first, so that the expiry date is in the same column on every line.

@@ -14,12 +14,22 @@ import { formatExcerpt } from '../formatExcerpt';
 import type { SourceRecord } from '../validateRecords';
 import type { SourceColumn, ValuesOrQuestion } from './columnFormat';
 import { readCostColumns } from './costColumns';
+import { parseCurrencyCell } from './currencySymbols';
 import { getPossibleDateOrders, readDateColumn } from './dateColumn';
 import { parseBooleanCell, parseCategoryCell } from './textCells';
 
 const UNMAPPED_INDEX = -1;
 
-const splitForeignTags = (cell: string): string[] => cell.split(/[,;|\n]/);
+const splitForeignTags = (cell: string): string[] =>
+  cell.includes(';') ? splitTags(cell) : cell.split(/[,|\n]+/);
+
+const describeUnreadableCell = (field: ImportField, cell: string): string => {
+  const cause =
+    field === 'currency' && parseCurrencyCell(cell)
+      ? 'differs from the currency in the cost'
+      : 'is not recognised';
+  return `: ${FIELD_LABELS[field]} “${formatExcerpt(cell)}” ${cause}`;
+};
 
 /** An undefined value stands for an empty or an unreadable cell. */
 const readColumns = (
@@ -118,7 +128,7 @@ export const readRecords = (
       const unreadableCell =
         value === undefined && cells[mapping[field] ?? UNMAPPED_INDEX];
       if (unreadableCell) {
-        record.error ??= `: ${FIELD_LABELS[field]} “${formatExcerpt(unreadableCell)}” is not recognised`;
+        record.error ??= describeUnreadableCell(field, unreadableCell);
       }
     }
     return record;

@@ -8,6 +8,7 @@ import { isHostname, mayContainHostname } from './textCells';
 /** The number of leading rows that determine the delimiter and the header. */
 export const SAMPLE_ROW_COUNT = 60;
 
+const MAX_LABEL_LENGTH = 100;
 const SUMMARY_WORDS = new Set(
   splitWords(`total totals subtotal sum count average exported generated page
     summe gesamt gesamtsumme totale totaal totalt suma razem toplam итого всего 合計 合计 总计 합계`),
@@ -26,7 +27,11 @@ export const isRecordRow = (cells: string[]): boolean => {
     return true;
   }
   const filledCells = getFilledCells(cells);
-  if (splitWords(filledCells[0] ?? '').some(word => SUMMARY_WORDS.has(word))) {
+  if (
+    splitWords(filledCells[0]?.slice(0, MAX_LABEL_LENGTH) ?? '').some(word =>
+      SUMMARY_WORDS.has(word),
+    )
+  ) {
     return false;
   }
   return (

@@ -24,6 +24,7 @@ const TRUE_WORDS = new Set(
     да так вкл включено истина
     是 开启 已开启 已开通 自动续费 はい 有効 設定済 設定済み あり 有 オン 예`),
 );
+const MAX_BOOLEAN_LENGTH = 60;
 const TRUE_SYMBOL = /^(?:1(?:[.,]0+)?|[✓✔☑✅○◯+]\ufe0f?)$/;
 const FALSE_SYMBOL = /^(?:0(?:[.,]0+)?|[✗✘✕✖×❌☐]\ufe0f?)$/;
 
@@ -35,7 +36,7 @@ const CATEGORIES_BY_KEY = new Map(
 
 /** A negative word takes precedence, as in "auto-renew off". */
 export const parseBooleanCell = (cell: string): boolean | undefined => {
-  const words = splitWords(cell);
+  const words = cell.length > MAX_BOOLEAN_LENGTH ? [] : splitWords(cell);
   if (words.some(word => FALSE_WORDS.has(word)) || FALSE_SYMBOL.test(cell)) {
     return false;
   }
