@@ -5,7 +5,7 @@ import { findMonth } from './monthNames';
 import { normalizeText } from './normalizeText';
 
 /** The cell's date under each order in which it is valid. */
-export type DateCandidates = Partial<Record<DateOrder, IsoDate>>;
+type DateCandidates = Partial<Record<DateOrder, IsoDate>>;
 
 const MAX_CELL_LENGTH = 80;
 // The first domains were registered in 1985.

@@ -3,7 +3,7 @@ import type { ImportField } from '../../../types/import';
 import { HEADER_TERMS } from './headerSynonyms';
 import { splitWords } from './normalizeText';
 
-export interface HeaderMatch {
+interface HeaderMatch {
   /** The header equals a synonym, contains one, or contains only a hint. */
   kind: 'exact' | 'partial' | 'hint';
   /** The index of the matching term; lower is better. */

@@ -15,7 +15,7 @@ const SUMMARY_WORDS = new Set(
 );
 const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7af]/i;
 
-export const getFilledCells = (cells: string[]): string[] =>
+const getFilledCells = (cells: string[]): string[] =>
   cells.map(cell => cell.trim()).filter(Boolean);
 
 export const hasNameAndDate = (cells: string[]): boolean =>
