@@ -30,7 +30,8 @@ export const costSchema = z
   .number('Cost must be a number')
   .min(0, 'Cost must be 0 or more')
   .max(MAX_COST, `Cost can be at most ${formatInteger(MAX_COST)}`)
-  .overwrite(cost => round(cost, 2));
+  // -0 passes the minimum and would be displayed as "-0.00".
+  .overwrite(cost => Math.abs(round(cost, 2)));
 
 // Any three letters pass, so that a record in a withdrawn currency stays valid.
 export const currencySchema = z

@@ -43,6 +43,13 @@ export const isResultFresh = (
   return ageMs >= 0 && ageMs < cacheMinutes * 60_000;
 };
 
+/** True if the domain was deleted, or its check was switched off, after `previous`. */
+export const isCheckObsolete = (
+  previous: Domain,
+  next: Domain | undefined,
+): boolean =>
+  !next || (previous.statusCheckEnabled && !next.statusCheckEnabled);
+
 /** The domains that a change deleted, renamed or excluded from checks. */
 export const findStaleResultIds = (
   previousDomains: Domain[],
@@ -52,10 +59,7 @@ export const findStaleResultIds = (
   return previousDomains
     .filter(previous => {
       const next = nextById.get(previous.id);
-      return (
-        next?.name !== previous.name ||
-        (previous.statusCheckEnabled && !next.statusCheckEnabled)
-      );
+      return isCheckObsolete(previous, next) || next?.name !== previous.name;
     })
     .map(({ id }) => id);
 };
@@ -84,23 +88,25 @@ export const listResponseWarnings = ({
   if (httpCode === null || checkedUrl === null) {
     return [];
   }
+  const finalUrl = redirectUrl ?? checkedUrl;
+  const target = parseDomainName(finalUrl);
+  const isSameSite =
+    target?.asciiName === parseDomainName(checkedUrl)?.asciiName;
+  const hasHttps =
+    checkedUrl.startsWith('https://') ||
+    (isSameSite && finalUrl.startsWith('https://'));
+
   const warnings: string[] = [];
   if (httpCode >= 400) {
     warnings.push(explainHttpCode(httpCode));
   }
-  if (checkedUrl.startsWith('http://')) {
+  if (!hasHttps) {
     warnings.push(
       'It answered over http only. Its https certificate may be missing or expired.',
     );
   }
-  const target = redirectUrl === null ? null : parseDomainName(redirectUrl);
-  if (
-    redirectUrl !== null &&
-    target?.asciiName !== parseDomainName(checkedUrl)?.asciiName
-  ) {
-    warnings.push(
-      `It redirects to another site: ${target?.name ?? redirectUrl}.`,
-    );
+  if (!isSameSite) {
+    warnings.push(`It redirects to another site: ${target?.name ?? finalUrl}.`);
   }
   return warnings;
 };
