@@ -7,6 +7,8 @@ export type CheckOutcome = 'finished' | 'disconnected' | 'cancelled';
 type CheckTask = (signal: AbortSignal) => Promise<CheckOutcome>;
 
 export interface CheckQueue {
+  /** True if `enqueueCheck` would join an existing check. */
+  hasCheck(domainId: string): boolean;
   /** Runs `check` in the next free slot, or joins the unfinished check of `domainId`. */
   enqueueCheck(domainId: string, check: CheckTask): Promise<CheckOutcome>;
   /**
@@ -30,6 +32,8 @@ export const createCheckQueue = (): CheckQueue => {
   ): Promise<CheckOutcome> => (signal.aborted ? 'cancelled' : task(signal));
 
   return {
+    hasCheck: domainId => checksByDomainId.has(domainId),
+
     enqueueCheck(domainId, check) {
       // Captured so that a cancelled check cannot delete the entry of a later one.
       const checks = checksByDomainId;

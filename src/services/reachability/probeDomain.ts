@@ -53,7 +53,8 @@ export const probeDomain = async (
   signal: AbortSignal,
   services: ProbeServices,
 ): Promise<ProbeResult> => {
-  let isConnected = await services.connectivity.isConnected();
+  // If connectivity cannot be read, a response still counts but a failure does not.
+  let isConnected = await services.connectivity.isConnected().catch(() => true);
   let skipHead = false;
   for (const prefix of URL_PREFIXES) {
     if (!isConnected || signal.aborted) {
@@ -70,7 +71,7 @@ export const probeDomain = async (
     }
     skipHead ||= attempt.hasHeadTimedOut;
     // Read after every failure: an outage can end before the last variant fails.
-    isConnected = await services.connectivity.isConnected();
+    isConnected = await services.connectivity.isConnected().catch(() => false);
   }
   return isConnected ? 'unreachable' : 'disconnected';
 };

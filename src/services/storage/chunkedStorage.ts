@@ -1,4 +1,3 @@
-import noop from 'lodash/noop';
 import range from 'lodash/range';
 import type { KeyValueStorage } from './keyValueStorage';
 
@@ -10,10 +9,15 @@ interface StoredValue {
   isComplete: boolean;
 }
 
+interface WriteResult {
+  /** True if chunks of a previous value may remain. The next write of its key removes them. */
+  hasCleanupFailed: boolean;
+}
+
 export interface ChunkedStorage {
   read(key: StorageKey): Promise<StoredValue | null>;
   /** Atomic across all `values`. */
-  write(values: Partial<Record<StorageKey, string>>): Promise<void>;
+  write(values: Partial<Record<StorageKey, string>>): Promise<WriteResult>;
 }
 
 // Android writes a value over 1–2 MB but cannot read it back. A UTF-16 code unit
@@ -94,8 +98,13 @@ export const createChunkedStorage = (
         Object.assign(entries, createEntries(key, text));
       }
       await backend.setMany(entries);
-      // The write is committed, so it must not reject. The next one repeats the cleanup.
-      await removeUnusedChunks(Object.keys(values), entries).catch(noop);
+      try {
+        await removeUnusedChunks(Object.keys(values), entries);
+        return { hasCleanupFailed: false };
+      } catch {
+        // The write is committed, so it must not reject.
+        return { hasCleanupFailed: true };
+      }
     },
   };
 };

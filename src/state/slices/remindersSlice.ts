@@ -48,6 +48,7 @@ export const remindersSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(dataLoaded, state => {
       state.schedule = null;
+      state.hasSyncFailed = false;
     });
   },
 });

@@ -7,6 +7,7 @@ import type { Domain } from '../../types/domain';
 import { domainsWritten } from '../actions';
 import { listStatusResults } from '../slices/statusSlice';
 import type { AppThunk } from '../store';
+import { assertDataLoaded } from './assertDataLoaded';
 import { requestPermissionAndSync } from './permissionThunks';
 import type { SyncOutcome } from './syncReminders';
 
@@ -42,11 +43,7 @@ const writeChange =
   ) =>
     enqueueWrite(async () => {
       const state = getState();
-      if (state.runtime.load.kind !== 'ready') {
-        throw new Error(
-          `Cannot write domains while the load state is "${state.runtime.load.kind}"`,
-        );
-      }
+      assertDataLoaded(state);
       const change = computeChange(state.domains, {
         now: clock.getNow(),
         createId,

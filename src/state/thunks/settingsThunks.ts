@@ -2,6 +2,7 @@ import { normalizeLeadDays } from '../../rules/settings';
 import type { Settings } from '../../types/settings';
 import { settingsWritten } from '../slices/settingsSlice';
 import type { AppThunk } from '../store';
+import { assertDataLoaded } from './assertDataLoaded';
 import { syncReminders } from './syncReminders';
 import type { SyncOutcome } from './syncReminders';
 
@@ -13,6 +14,7 @@ export const writeSettings =
   (change: SettingsChange): AppThunk<Promise<void>> =>
   (dispatch, getState, { storage, enqueueWrite }) =>
     enqueueWrite(async () => {
+      assertDataLoaded(getState());
       const current = getState().settings;
       const settings = {
         ...current,

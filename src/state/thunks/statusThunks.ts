@@ -1,8 +1,13 @@
 import noop from 'lodash/noop';
 import { getAsciiName } from '../../rules/domainName';
-import { createStatusResult, isResultFresh } from '../../rules/status';
+import {
+  createStatusResult,
+  isCheckObsolete,
+  isResultFresh,
+} from '../../rules/status';
 import type { CheckOutcome } from '../../services/reachability/checkQueue';
 import { probeDomain } from '../../services/reachability/probeDomain';
+import type { Domain } from '../../types/domain';
 import { selectDomain } from '../selectors/domainSelectors';
 import {
   selectSortedDomains,
@@ -31,23 +36,32 @@ const BATCH_SIZE = 100;
 
 const writeResults =
   (): AppThunk<Promise<void>> =>
-  (dispatch, getState, { storage, enqueueWrite }) => {
+  async (dispatch, getState, { storage, enqueueWrite }) => {
     dispatch(batchMerged());
-    return enqueueWrite(() =>
+    await enqueueWrite(() =>
       storage.write({
         status: JSON.stringify(listStatusResults(getState().status)),
       }),
     );
   };
 
+/** `requestedDomain` is the record as it was when the check was requested. */
 const enqueueCheck =
-  (domainId: string): CheckThunk =>
+  (requestedDomain: Domain): CheckThunk =>
   (dispatch, getState, { services, checkQueue }) => {
-    const getName = (): string | undefined =>
-      selectDomain(getState(), domainId)?.name;
-    dispatch(checkStarted(domainId));
+    const domainId = requestedDomain.id;
+    const getNameToCheck = (): string | undefined => {
+      const domain = selectDomain(getState(), domainId);
+      return isCheckObsolete(requestedDomain, domain)
+        ? undefined
+        : domain?.name;
+    };
+    // A joined check may already have dispatched `checkEnded`.
+    if (!checkQueue.hasCheck(domainId)) {
+      dispatch(checkStarted(domainId));
+    }
     return checkQueue.enqueueCheck(domainId, async signal => {
-      const name = getName();
+      const name = getNameToCheck();
       const probe =
         name === undefined
           ? null
@@ -55,9 +69,9 @@ const enqueueCheck =
       if (signal.aborted) {
         return 'cancelled';
       }
-      // The domain may have been renamed or deleted during the probe.
+      // The domain may have been renamed, deleted or switched off during the probe.
       const result =
-        probe && getName() === name
+        probe && getNameToCheck() === name
           ? createStatusResult(
               domainId,
               probe,
@@ -89,10 +103,10 @@ const markPendingChecksUnknown =
   };
 
 const enqueueRunStep =
-  (domainId: string): CheckThunk =>
+  (domain: Domain): CheckThunk =>
   (dispatch, getState, { checkQueue }) =>
     checkQueue.enqueueRunStep(async signal => {
-      const check = dispatch(enqueueCheck(domainId));
+      const check = dispatch(enqueueCheck(domain));
       dispatch(runStepStarted());
       const outcome = await check;
       if (signal.aborted) {
@@ -114,8 +128,12 @@ const enqueueRunStep =
 /** Checks one domain ahead of any run. Rejects if the result cannot be stored. */
 export const checkDomainNow =
   (domainId: string): CheckThunk =>
-  async dispatch => {
-    const outcome = await dispatch(enqueueCheck(domainId));
+  async (dispatch, getState) => {
+    const domain = selectDomain(getState(), domainId);
+    if (!domain) {
+      return 'cancelled';
+    }
+    const outcome = await dispatch(enqueueCheck(domain));
     await dispatch(writeResults());
     return outcome;
   };
@@ -124,14 +142,16 @@ export const checkDomainNow =
 export const checkDomains =
   (domainIds: string[]): CheckThunk =>
   async (dispatch, getState) => {
-    const { run } = getState().status;
-    const addedIds = domainIds.filter(id => run?.indexById[id] === undefined);
-    if (addedIds.length === 0) {
+    const state = getState();
+    const addedDomains = domainIds
+      .filter(id => state.status.run?.indexById[id] === undefined)
+      .flatMap(id => selectDomain(state, id) ?? []);
+    if (addedDomains.length === 0) {
       return 'cancelled';
     }
-    dispatch(runExtended(addedIds));
+    dispatch(runExtended(addedDomains.map(({ id }) => id)));
     const outcomes = await Promise.all(
-      addedIds.map(id => dispatch(enqueueRunStep(id))),
+      addedDomains.map(domain => dispatch(enqueueRunStep(domain))),
     );
     await dispatch(writeResults());
     if (outcomes.includes('disconnected')) {

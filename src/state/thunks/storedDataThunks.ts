@@ -61,7 +61,7 @@ export const discardInvalidData =
 
 /**
  * Rejects if nothing was deleted. 'incomplete' means that the records are gone,
- * but a notification or a cached export file may remain.
+ * but a notification, a cached export file or an unused chunk may remain.
  */
 export const deleteAllData =
   (): AppThunk<Promise<'deleted' | 'incomplete'>> =>
@@ -70,7 +70,7 @@ export const deleteAllData =
       // The system remembers the permission prompt, so the app must too.
       const { hasRequestedPermission } = getState().settings;
       const settings = { ...DEFAULT_SETTINGS, hasRequestedPermission };
-      await storage.write({
+      const { hasCleanupFailed } = await storage.write({
         domains: '[]',
         status: '[]',
         reminders: '[]',
@@ -82,7 +82,8 @@ export const deleteAllData =
         services.notifier.cancelAll(),
         services.files.deleteSharedFiles(),
       ]);
-      return results.every(({ status }) => status === 'fulfilled')
-        ? 'deleted'
-        : 'incomplete';
+      return hasCleanupFailed ||
+        results.some(({ status }) => status === 'rejected')
+        ? 'incomplete'
+        : 'deleted';
     });

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
 import {
   MAX_PENDING_COUNT,
   planNotifications,
@@ -17,6 +18,7 @@ import {
   syncSucceeded,
 } from '../slices/remindersSlice';
 import type { AppThunk } from '../store';
+import { assertDataLoaded } from './assertDataLoaded';
 
 export type SyncOutcome = 'scheduled' | 'denied' | 'failed';
 
@@ -53,6 +55,7 @@ const scheduleAll = async (
 const applyPlan =
   ({ recreateAll }: SyncOptions): AppThunk<Promise<SyncOutcome>> =>
   async (dispatch, getState, { services: { notifier, clock }, storage }) => {
+    assertDataLoaded(getState());
     const permission = await notifier.getPermission();
     dispatch(permissionRead(permission));
     const { domains, settings } = getState();
@@ -105,11 +108,14 @@ const applyPlan =
 
     const reminders = [...overdue.values()]
       .flat()
+      // A planned notification has replaced the overdue one with the same id.
+      .filter(({ notificationId }) => !plannedIds.has(notificationId))
       .concat(
         listScheduledReminders(notifications, domains, settings.leadDays),
       );
     if (!isEqual(reminders, schedule?.reminders)) {
-      await storage.write({ reminders: JSON.stringify(reminders) });
+      // The notifications are scheduled either way, and each launch rebuilds these records.
+      await storage.write({ reminders: JSON.stringify(reminders) }).catch(noop);
     }
     dispatch(syncSucceeded({ notifications, reminders }));
     return permission === 'granted' ? 'scheduled' : 'denied';
