@@ -101,7 +101,9 @@ export type CsvTableResult = CsvOutcome & {
 
 export type CsvImportResult = CsvTableResult | RefusedImport;
 
-export type DuplicatePolicy = 'skip' | 'replace' | 'update';
+export type OverwritePolicy = 'replace' | 'update';
+
+export type DuplicatePolicy = 'skip' | OverwritePolicy;
 
 export interface NewEntry {
   kind: 'new';

@@ -2,8 +2,8 @@ import isEqual from 'lodash/isEqual';
 import type { Domain } from '../../types/domain';
 import type {
   DuplicateEntry,
-  DuplicatePolicy,
   ImportField,
+  OverwritePolicy,
 } from '../../types/import';
 import { formatDate } from '../../utils/formatDate';
 import { FIELD_LABELS, FIELDS } from '../export/csvFormat';
@@ -40,7 +40,7 @@ const formatChange = (
 /** One user-facing line for each field that `policy` changes, or "No differences". */
 export const listImportChanges = (
   entry: DuplicateEntry,
-  policy: Exclude<DuplicatePolicy, 'skip'>,
+  policy: OverwritePolicy,
 ): string[] => {
   const before = entry.existing;
   const after = resolveDuplicate(entry, policy);

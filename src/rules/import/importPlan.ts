@@ -9,6 +9,7 @@ import type {
   ImportOptions,
   ImportPreview,
   ParsedImport,
+  OverwritePolicy,
 } from '../../types/import';
 import { getAsciiName } from '../domainName';
 
@@ -77,7 +78,7 @@ const applyUpdate = (entry: DuplicateEntry): Domain => {
 /** The record that `policy` produces; `entry.existing` itself if nothing changes. */
 export const resolveDuplicate = (
   entry: DuplicateEntry,
-  policy: Exclude<DuplicatePolicy, 'skip'>,
+  policy: OverwritePolicy,
 ): Domain => {
   const { domain, existing } = entry;
   const resolved =
