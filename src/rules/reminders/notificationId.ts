@@ -17,6 +17,10 @@ export const createSummaryId = (
 export const isSummaryId = (notificationId: string): boolean =>
   NOTIFICATION_ID.exec(notificationId)?.[2] !== undefined;
 
+/** The day that `notificationId` was planned for, which no time-zone change can shift. */
+export const getFireDate = (notificationId: string): IsoDate | undefined =>
+  NOTIFICATION_ID.exec(notificationId)?.[1];
+
 /** The domains that have a reminder on a day that `notificationId` covers. */
 export const findNotificationDomains = (
   notificationId: string,

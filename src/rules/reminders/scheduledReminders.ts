@@ -4,11 +4,15 @@ import type {
   ScheduledReminder,
 } from '../../types/reminder';
 import { groupByKey } from '../../utils/groupByKey';
-import { addDays, MS_PER_DAY, toIsoDate } from '../../utils/isoDate';
+import { addDays, MS_PER_DAY } from '../../utils/isoDate';
+import { getFireDate } from './notificationId';
 import { groupByExpiryDate, isLettingExpire } from './reminderDays';
 
-const getExpiryDate = (fireAt: string, leadDays: number): string =>
-  addDays(toIsoDate(new Date(fireAt)), leadDays);
+/** Empty, and so equal to no expiry date, if `notificationId` is not a reminder's id. */
+const getExpiryDate = (notificationId: string, leadDays: number): string => {
+  const fireDate = getFireDate(notificationId);
+  return fireDate ? addDays(fireDate, leadDays) : '';
+};
 
 /** One record for each reminder that `notifications` deliver on its exact day. */
 export const listScheduledReminders = (
@@ -20,7 +24,7 @@ export const listScheduledReminders = (
   return notifications.flatMap(({ id: notificationId, fireAt }) =>
     allLeadDays.flatMap(leadDays => {
       const dueDomains =
-        domainsByExpiry.get(getExpiryDate(fireAt, leadDays)) ?? [];
+        domainsByExpiry.get(getExpiryDate(notificationId, leadDays)) ?? [];
       return dueDomains.map(({ id: domainId }) => ({
         domainId,
         leadDays,
@@ -47,10 +51,11 @@ export const findOverdueReminders = (
     domainId,
     fireAt,
     leadDays,
+    notificationId,
   }: ScheduledReminder): boolean => {
     const domain = domainsById.get(domainId);
     return (
-      domain?.expiryDate === getExpiryDate(fireAt, leadDays) &&
+      domain?.expiryDate === getExpiryDate(notificationId, leadDays) &&
       domain.updatedAt <= fireAt &&
       !isLettingExpire(domain)
     );

@@ -171,10 +171,11 @@ describe('deleteAllData', () => {
   });
 
   it('deletes nothing when the write fails', async () => {
+    const { domains } = app.getState();
     app.storage.faults.failNext('setMany');
 
     await expect(app.dispatch(deleteAllData())).rejects.toThrow('setMany');
-    expect(app.getState().domains).toEqual(app.domains);
+    expect(app.getState().domains).toEqual(domains);
     expect(app.notifier.pending.size).toBe(1);
   });
 
