@@ -1,5 +1,6 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { createDomain } from '../../dev/sampleData/createDomain';
 import { createTestServices } from './testServices';
 
 /** Runs timers and promises. The default outlasts a transition but not a toast. */
@@ -16,3 +17,12 @@ export const launchApp = async services => {
 /** Launches the app on fakes that hold `storedValues`, and returns the fakes. Needs `installFakeClock`. */
 export const renderApp = storedValues =>
   launchApp(createTestServices(storedValues));
+
+/** Like `renderApp`, with one stored domain for each set of `createDomain` overrides. */
+export const renderDomains = (overridesList = [{}], storedValues = {}) =>
+  renderApp({ domains: overridesList.map(createDomain), ...storedValues });
+
+export const relaunchApp = services => {
+  screen.unmount();
+  return launchApp(services);
+};

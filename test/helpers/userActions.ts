@@ -1,5 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+} from '@testing-library/react-native';
 import escapeRegExp from 'lodash/escapeRegExp';
+import pull from 'lodash/pull';
+import { BackHandler, Platform, RefreshControl } from 'react-native';
 import { advanceTime } from './renderApp';
 
 export const pressControl = async (role, name) => {
@@ -8,6 +15,15 @@ export const pressControl = async (role, name) => {
 };
 
 export const pressButton = name => pressControl('button', name);
+
+export const getButton = name => screen.getByRole('button', { name });
+
+export const queryHeading = name => screen.queryByRole('heading', { name });
+
+export const setSwitch = async (label, value) => {
+  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  await advanceTime();
+};
 
 export const typeText = async (label, text) => {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -43,6 +59,19 @@ export const swipeRow = async name => {
   await advanceTime();
 };
 
+export const longPressRow = async name => {
+  fireEvent(getRow(name), 'longPress');
+  await advanceTime();
+};
+
+/** Runs an action as a screen reader does. */
+export const runRowAction = async (name, actionName) => {
+  fireEvent(getRow(name), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await advanceTime();
+};
+
 /** Jest has no layout, so a swipe never moves the row and `press` would find the button covered. */
 export const pressSwipeAction = async label => {
   fireEvent(screen.getByRole('button', { name: label }), 'testOnly_onPress');
@@ -50,10 +79,10 @@ export const pressSwipeAction = async label => {
 };
 
 export const pullToRefresh = async () => {
-  fireEvent(
-    screen.getByTestId('domain-list').findByProps({ refreshing: false }),
-    'refresh',
-  );
+  const refreshControl = screen
+    .UNSAFE_getAllByType(RefreshControl)
+    .find(control => !isHiddenFromAccessibility(control));
+  fireEvent(refreshControl, 'refresh');
   await advanceTime(0);
 };
 
@@ -61,4 +90,41 @@ export const pullToRefresh = async () => {
 export const pickJsonFile = async (services, text) => {
   services.files.pickResult = { kind: 'picked', fileName: 'backup.json', text };
   await pressButton('Import JSON');
+};
+
+export const setForeground = async ({ lifecycle }, isInForeground) => {
+  act(() => lifecycle.setForeground(isInForeground));
+  await advanceTime();
+};
+
+export const tapFirstReminder = async ({ notifier }) => {
+  act(() => notifier.tapNotification(notifier.listPending()[0].id));
+  await advanceTime();
+};
+
+const backHandlers = [];
+
+/** Runs each test of the enclosing block as on Android, which `pressAndroidBack` needs. */
+export const installAndroidPlatform = () => {
+  let platformOverride;
+  beforeEach(() => {
+    platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
+    // Jest resolves the iOS BackHandler, which registers nothing.
+    jest
+      .spyOn(BackHandler, 'addEventListener')
+      .mockImplementation((_eventName, handler) => {
+        backHandlers.unshift(handler);
+        return { remove: () => pull(backHandlers, handler) };
+      });
+  });
+  afterEach(() => platformOverride.restore());
+};
+
+/** Resolves with false if no handler consumed the press, so that Android would exit the app. */
+export const pressAndroidBack = async () => {
+  const isHandled = await act(async () =>
+    backHandlers.some(handler => handler()),
+  );
+  await advanceTime();
+  return isHandled;
 };
