@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
-import type { Control } from 'react-hook-form';
+import type { Control, FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useRunChange } from '../../../hooks/useRunChange';
@@ -9,10 +9,11 @@ import { useServices } from '../../../hooks/useServices';
 import { createFormValues, domainFormSchema } from '../../../rules/domainForm';
 import type { DomainFormValues } from '../../../rules/domainForm';
 import { isTooLateForReminders } from '../../../rules/reminders/reminderDays';
-import { useAppStore } from '../../../state/hooks';
+import { useAppSelector, useAppStore } from '../../../state/hooks';
 import { selectDomain } from '../../../state/selectors/domainSelectors';
 import { saveDomain } from '../../../state/thunks/domainThunks';
 import type { Domain, DomainFields } from '../../../types/domain';
+import { displayToast } from '../../../utils/toast';
 import type { ToastContent } from '../../../utils/toast';
 
 export type DomainFormControl = Control<
@@ -28,19 +29,37 @@ interface DomainForm {
 
 const resolver = zodResolver(domainFormSchema);
 
+/** An invalid text field takes focus and scrolls into view. A date field cannot. */
+const displayDateError = (errors: FieldErrors<DomainFormValues>): void => {
+  if (errors.expiryDate || errors.registrationDate) {
+    displayToast({
+      kind: 'error',
+      message: `Check the ${errors.expiryDate ? 'expiry' : 'registration'} date`,
+    });
+  }
+};
+
 export const useDomainForm = (domainId: string | undefined): DomainForm => {
   const store = useAppStore();
   const { clock } = useServices();
   const runChange = useRunChange();
-  const [defaultValues] = useState(() => {
-    const state = store.getState();
-    const domain =
-      domainId === undefined ? undefined : selectDomain(state, domainId);
-    return createFormValues(domain, state.settings.defaultCurrency);
-  });
+  const storedDomain = useAppSelector(state =>
+    domainId === undefined ? undefined : selectDomain(state, domainId),
+  );
+  const defaultCurrency = useAppSelector(
+    state => state.settings.defaultCurrency,
+  );
+  const defaultValues = useMemo(
+    () => createFormValues(storedDomain, defaultCurrency),
+    [defaultCurrency, storedDomain],
+  );
+  // Undo or a renewal can change the record while the form is open. Unedited
+  // fields follow it, so that Save does not write their old values back.
   const { control, formState, handleSubmit, setError } = useForm({
     resolver,
     defaultValues,
+    values: storedDomain && defaultValues,
+    resetOptions: { keepDirtyValues: true },
   });
   const closeForm = useDiscardPrompt(formState.isDirty);
 
@@ -69,7 +88,7 @@ export const useDomainForm = (domainId: string | undefined): DomainForm => {
   const submitForm = (): Promise<void> => {
     // The keyboard would cover a date field's error, or a toast.
     Keyboard.dismiss();
-    return handleSubmit(saveFields)();
+    return handleSubmit(saveFields, displayDateError)();
   };
 
   return { control, submitForm };
