@@ -5,6 +5,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { findNotificationDomains } from '../../rules/reminders/notificationId';
 import { useAppStore } from '../../state/hooks';
+import { selectionChanged } from '../../state/slices/listSlice';
 
 export const useNotificationTaps = (): void => {
   const store = useAppStore();
@@ -26,6 +27,8 @@ export const useNotificationTaps = (): void => {
     }
     closeAllOverlays();
     if (domainIds.length === 1) {
+      // A selection beneath the detail screen would consume Android back.
+      store.dispatch(selectionChanged(null));
       navigation.navigate('DomainDetail', { domainId: domainIds[0] });
     } else {
       openFilteredList({ subset: { label: 'From reminder', domainIds } });
