@@ -61,7 +61,8 @@ describe('the small fixture', () => {
   it('uses its reminder records to keep an overdue alarm', async () => {
     const [{ notificationId: id, fireAt }] = JSON.parse(smallFixture.reminders);
     services.notifier.pending.set(id, { id, fireAt: new Date(fireAt) });
-    jest.setSystemTime(Date.parse(fireAt) + 600_000);
+    // 13 hours later, the reminder time has passed in every time zone.
+    jest.setSystemTime(Date.parse(fireAt) + 13 * 3_600_000);
 
     await openFixture(smallFixture);
 

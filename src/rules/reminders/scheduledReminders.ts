@@ -4,7 +4,7 @@ import type {
   ScheduledReminder,
 } from '../../types/reminder';
 import { groupByKey } from '../../utils/groupByKey';
-import { addDays, MS_PER_DAY } from '../../utils/isoDate';
+import { addDays, MS_PER_DAY, toLocalInstant } from '../../utils/isoDate';
 import { getFireDate } from './notificationId';
 import { groupByExpiryDate, isLettingExpire } from './reminderDays';
 
@@ -43,10 +43,21 @@ export const findOverdueReminders = (
   pendingReminders: ScheduledReminder[],
   domainsById: Map<string, Domain>,
   now: Date,
+  reminderTime: string,
 ): Map<string, ScheduledReminder[]> => {
   // An alarm more than a day late was cancelled by a force-stop and will never fire.
   const earliestFireAt = new Date(now.getTime() - MS_PER_DAY).toISOString();
   const latestFireAt = now.toISOString();
+  const isDue = ({ notificationId, fireAt }: ScheduledReminder): boolean => {
+    const fireDate = getFireDate(notificationId);
+    return (
+      fireAt > earliestFireAt &&
+      fireAt <= latestFireAt &&
+      fireDate !== undefined &&
+      // If `reminderTime` has moved to later that day, the new plan covers this reminder.
+      toLocalInstant(fireDate, reminderTime) <= now
+    );
+  };
   const isUnchanged = ({
     domainId,
     fireAt,
@@ -61,9 +72,7 @@ export const findOverdueReminders = (
     );
   };
   const dueReminders = groupByKey(
-    pendingReminders.filter(
-      ({ fireAt }) => fireAt > earliestFireAt && fireAt <= latestFireAt,
-    ),
+    pendingReminders.filter(isDue),
     reminder => reminder.notificationId,
   );
   return new Map(

@@ -135,6 +135,14 @@ describe('with 68 reminders on different days', () => {
     expect(app.notifier.maxPendingCount).toBe(64);
   });
 
+  it('frees the slot of an overdue alarm that moves to later that day', async () => {
+    jest.setSystemTime(new Date(2027, 0, 19, 9, 10));
+
+    await app.dispatch(changeSettings({ reminderTime: '18:00' }));
+
+    expect(app.notifier.pending.size).toBe(64);
+  });
+
   it('refills the slot of a delivered notification', async () => {
     jest.setSystemTime(new Date(2027, 0, 20));
     app.notifier.deliverDueNotifications();

@@ -74,6 +74,7 @@ const applyPlan =
       ),
       selectDomainsById(getState()),
       now,
+      settings.reminderTime,
     );
     const notifications =
       permission === 'granted'
@@ -108,8 +109,6 @@ const applyPlan =
 
     const reminders = [...overdue.values()]
       .flat()
-      // A planned notification has replaced the overdue one with the same id.
-      .filter(({ notificationId }) => !plannedIds.has(notificationId))
       .concat(
         listScheduledReminders(notifications, domains, settings.leadDays),
       );
