@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import noop from 'lodash/noop';
+import { useEffect, useState } from 'react';
 import type { FC } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -20,6 +21,13 @@ interface Props {
 
 export const App: FC<Props> = ({ services }) => {
   const [store] = useState(() => createAppStore(services));
+
+  useEffect(() => {
+    // Android's share targets read a file after sharing ends, so exports are deleted
+    // only at launch. After a failure, the next launch tries again.
+    services.files.deleteSharedFiles().catch(noop);
+  }, [services]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

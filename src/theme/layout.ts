@@ -30,7 +30,7 @@ export const layout = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
   },
   chipRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   /** Limits the line length on tablets. */

@@ -54,8 +54,8 @@ export const getRowNames = () =>
     .UNSAFE_getByProps({ testID: 'domain-list' })
     .props.data.map(domain => domain.name);
 
-export const swipeRow = async name => {
-  fireEvent(getRow(name), 'swipeableWillOpen');
+export const swipeRow = async (name, direction = 'left') => {
+  fireEvent(getRow(name), 'swipeableWillOpen', direction);
   await advanceTime();
 };
 

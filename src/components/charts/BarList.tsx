@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { layout } from '../../theme/layout';
+import { layout, useLayoutSize } from '../../theme/layout';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/spacing';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
@@ -25,6 +25,7 @@ export const getMaxValue = (bars: Bar[]): number =>
   Math.max(...bars.map(bar => bar.value)) || 1;
 
 export const BarList: FC<Props> = ({ bars }) => {
+  const { isStacked } = useLayoutSize();
   const maxValue = getMaxValue(bars);
   return (
     <View style={styles.list}>
@@ -35,8 +36,10 @@ export const BarList: FC<Props> = ({ bars }) => {
           onPress={bar.onPress}
           style={styles.item}
         >
-          <View style={layout.splitRow}>
-            <AppText numberOfLines={2}>{bar.label}</AppText>
+          <View style={isStacked ? layout.splitRow : layout.row}>
+            <AppText numberOfLines={2} style={!isStacked && layout.fill}>
+              {bar.label}
+            </AppText>
             <AppText variant="bodyStrong" isNumeric>
               {bar.valueText}
             </AppText>

@@ -44,6 +44,11 @@ export const Suggestions: FC<Props> = ({ candidates, query, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginTop: -spacing.sm, marginBottom: -spacing.xs },
-  content: { gap: spacing.sm },
+  list: {
+    flexGrow: 0,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
+    marginHorizontal: -spacing.lg,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

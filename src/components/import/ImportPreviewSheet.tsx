@@ -72,7 +72,7 @@ export const ImportPreviewSheet: FC<Props> = ({
     <BottomSheet
       title="Import preview"
       subtitle={sourceName}
-      hasList
+      listRowCount={entries.length}
       footer={
         <>
           {!isShort && policyControl}

@@ -69,7 +69,7 @@ export const StackHeader: FC<Props> = ({
       <StatusBar barStyle="light-content" />
       <HeaderBackground />
       <View style={[layout.readableWidth, styles.bar]}>
-        <View style={[styles.side, actions !== undefined && styles.wideSide]}>
+        <View style={styles.side}>
           {backLabel === 'Cancel' && !isStacked ? (
             <View style={styles.textButton}>
               <TextButton label={backLabel} color="onFill" onPress={onBack} />
@@ -103,7 +103,7 @@ export const StackHeader: FC<Props> = ({
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md, paddingHorizontal: spacing.xs },
   bar: { flexDirection: 'row', alignItems: 'center' },
-  // Both sides have the same width, which centres the title.
+  // Both sides grow equally, which centres any title that leaves room to spare.
   side: { flex: 1, minWidth: 44, flexDirection: 'row' },
   wideSide: { minWidth: 88 },
   actions: { justifyContent: 'flex-end' },

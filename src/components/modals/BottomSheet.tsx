@@ -28,13 +28,16 @@ interface Props {
   headerAction?: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
-  /** For a virtualised list: the sheet takes its full height and adds no scroll view. */
-  hasList?: boolean;
+  /** Set it if the content is a virtualised list, which scrolls itself and has no height of its own. */
+  listRowCount?: number;
   children: ReactNode;
 }
 
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
+// Estimates that keep the sheet of a short list from filling the screen.
+const LIST_BASE_HEIGHT = 360;
+const LIST_ROW_HEIGHT = 58;
 
 /** Show it with `openOverlay`. */
 export const BottomSheet: FC<Props> = ({
@@ -42,11 +45,11 @@ export const BottomSheet: FC<Props> = ({
   subtitle,
   headerAction,
   footer,
-  hasList,
+  listRowCount,
   children,
 }) => {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const { closeOverlay, visibility } = useCurrentOverlay();
@@ -74,6 +77,11 @@ export const BottomSheet: FC<Props> = ({
     ],
   }));
 
+  const hasList = listRowCount !== undefined;
+  const listStyle = hasList && {
+    height: (LIST_BASE_HEIGHT + listRowCount * LIST_ROW_HEIGHT) * fontScale,
+  };
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -85,7 +93,7 @@ export const BottomSheet: FC<Props> = ({
         style={[
           layout.readableWidth,
           styles.sheet,
-          hasList && layout.fill,
+          listStyle,
           { backgroundColor: colors.surface, paddingBottom },
           positionStyle,
         ]}

@@ -34,7 +34,7 @@ export const DialogFrame: FC<Props> = ({ label, footer, children }) => {
         aria-label={label}
         style={[
           styles.dialog,
-          { backgroundColor: colors.surface },
+          { backgroundColor: colors.surface, borderColor: colors.border },
           transitionStyle,
         ]}
       >
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     maxWidth: 380,
     gap: spacing.xl,
     padding: spacing.xl,
+    borderWidth: 1,
     borderRadius: radii.sheet,
   },
   content: { alignItems: 'center', gap: spacing.md },

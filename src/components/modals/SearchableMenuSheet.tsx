@@ -28,7 +28,7 @@ export const SearchableMenuSheet: FC<Props> = ({
   );
 
   return (
-    <BottomSheet title={title} hasList>
+    <BottomSheet title={title} listRowCount={items.length}>
       <SearchField
         label={searchLabel}
         placeholder={searchLabel}

@@ -39,6 +39,6 @@ export const AppText: FC<Props> = ({
 };
 
 const styles = StyleSheet.create({
-  text: { maxWidth: '100%' },
+  text: { minWidth: 0, maxWidth: '100%' },
   numeric: { fontVariant: ['tabular-nums'] },
 });

@@ -13,7 +13,7 @@ interface Props {
 export const DetailRow: FC<Props> = ({ label, value, color }) => (
   <View accessible style={layout.splitRow}>
     <AppText color="textSecondary">{label}</AppText>
-    <AppText variant="bodyStrong" color={color} isNumeric>
+    <AppText variant="bodyStrong" color={color} numberOfLines={3} isNumeric>
       {value}
     </AppText>
   </View>

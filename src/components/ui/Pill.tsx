@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: 6,
     marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -47,16 +47,6 @@ export const DomainDetailScreen: FC<RootScreenProps<'DomainDetail'>> = ({
   return (
     <Screen header={<DetailHeader domain={domain} />}>
       <ScrollContent>
-        {domain.name.length > MAX_HEADER_NAME_LENGTH && (
-          <AppText
-            selectable
-            variant="bodyStrong"
-            color="textSecondary"
-            align="center"
-          >
-            {domain.name}
-          </AppText>
-        )}
         <StatusCard domain={domain} />
         <DatesCard domain={domain} />
         <Card title="Cost">
@@ -89,6 +79,13 @@ export const DomainDetailScreen: FC<RootScreenProps<'DomainDetail'>> = ({
             {domain.notes || 'No notes'}
           </AppText>
         </Card>
+        {domain.name.length > MAX_HEADER_NAME_LENGTH && (
+          <Card title="Full name">
+            <AppText selectable color="textSecondary">
+              {domain.name}
+            </AppText>
+          </Card>
+        )}
       </ScrollContent>
       <BottomBar>
         <Button

@@ -112,7 +112,7 @@ describe('actions', () => {
     async (action, heading) => {
       await renderDomains();
 
-      await swipeRow('example.com');
+      await swipeRow('example.com', action === 'Renewed' ? 'right' : 'left');
       await pressSwipeAction(action);
 
       expect(queryHeading(heading)).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { FC } from 'react';
 import { Screen } from '../../components/layout/Screen';
@@ -12,12 +13,13 @@ import type { Spreadsheet } from './components/SourceStep';
 export const SpreadsheetImportScreen: FC<
   RootScreenProps<'SpreadsheetImport'>
 > = ({ navigation }) => {
+  const isFocused = useIsFocused();
   const [pastedText, setPastedText] = useState('');
   const [spreadsheet, setSpreadsheet] = useState<Spreadsheet | null>(null);
   const closeScreen = useDiscardPrompt(pastedText.trim() !== '');
   const returnToSource = (): void => setSpreadsheet(null);
 
-  useAndroidBack(spreadsheet !== null, returnToSource);
+  useAndroidBack(isFocused && spreadsheet !== null, returnToSource);
 
   if (spreadsheet) {
     return (

@@ -66,6 +66,7 @@ export const ScheduledRemindersScreen: FC<
               ))}
           </View>
         }
+        ListEmptyComponentStyle={styles.empty}
         ListEmptyComponent={
           <EmptyState
             illustration={
@@ -86,4 +87,5 @@ export const ScheduledRemindersScreen: FC<
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  empty: { marginTop: '20%' },
 });

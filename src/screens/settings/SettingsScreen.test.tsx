@@ -160,7 +160,7 @@ describe('with a domain', () => {
 
     test.each([
       ['storage', 'setMany', 'Couldn’t save'],
-      ['notifier', 'cancelAll', /A reminder or an export file may remain/],
+      ['notifier', 'cancelAll', /Some data may remain/],
     ])(
       'reports a %s failure',
       async (serviceName, operation, expectedToast) => {

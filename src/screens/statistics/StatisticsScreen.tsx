@@ -22,6 +22,7 @@ import { TimelineCard } from './components/TimelineCard';
 export const StatisticsScreen: FC = () => {
   const navigation = useRootNavigation();
   const statistics = useFocusedSelector(selectStatistics);
+  const currencies = statistics.costs.map(({ currency }) => currency);
   const refreshControl = usePullToCheck();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
@@ -49,11 +50,12 @@ export const StatisticsScreen: FC = () => {
           <>
             <TimelineCard
               timeline={statistics.timeline}
-              currencies={statistics.costs.map(({ currency }) => currency)}
+              currencies={currencies}
             />
             <BudgetCard
               periods={statistics.budget}
               withoutCost={statistics.withoutCost}
+              currencies={currencies}
             />
             <CostsCard costs={statistics.costs} />
             <StatusChartCard domainCount={statistics.summary.total.count} />

@@ -9,6 +9,7 @@ import { Card } from '../../../components/ui/Card';
 import { useImportPreview } from '../../../hooks/useImportPreview';
 import { useAppSelector } from '../../../state/hooks';
 import { selectRegistrarNames } from '../../../state/selectors/domainSelectors';
+import { waitForPaint } from '../../../utils/waitForPaint';
 import { useColumnChoices } from '../hooks/useColumnChoices';
 import { MappingCard } from './MappingCard';
 import { ReadingStatus } from './ReadingStatus';
@@ -26,6 +27,7 @@ export const ColumnsStep: FC<Props> = ({ sourceName, table, onImported }) => {
   const [defaultRegistrar, setDefaultRegistrar] = useState('');
 
   const continueToPreview = async (): Promise<void> => {
+    await waitForPaint();
     const parsed =
       defaultRegistrar === (options.defaultRegistrar ?? '')
         ? result

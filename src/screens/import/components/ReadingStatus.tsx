@@ -34,10 +34,15 @@ export const ReadingStatus: FC<Props> = ({ outcome, choices, onChoose }) => {
   }
 
   const invalidCount = outcome.invalid.length;
-  const hasAnswers =
-    choices.dateOrder !== undefined || choices.decimalSeparator !== undefined;
+  const hasAnswers = Boolean(
+    choices.dateOrder ?? choices.decimalSeparator ?? choices.symbolCurrencies,
+  );
   const clearAnswers = (): void =>
-    onChoose({ dateOrder: undefined, decimalSeparator: undefined });
+    onChoose({
+      dateOrder: undefined,
+      decimalSeparator: undefined,
+      symbolCurrencies: undefined,
+    });
   return (
     <Banner
       icon={invalidCount > 0 ? 'warning' : 'checkmark-circle'}

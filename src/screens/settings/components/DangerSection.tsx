@@ -15,8 +15,7 @@ const OUTCOME_TOASTS: Record<'deleted' | 'incomplete', ToastContent> = {
   incomplete: {
     kind: 'warning',
     message: 'Domains and settings deleted',
-    detail:
-      'A reminder or an export file may remain. Delete all data again to remove it.',
+    detail: 'Some data may remain. Delete all data again to remove it.',
   },
 };
 

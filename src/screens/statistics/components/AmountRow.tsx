@@ -45,6 +45,6 @@ export const AmountRow: FC<Props> = ({
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
-  sideBySide: { flexDirection: 'row', gap: spacing.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   amounts: { justifyContent: 'center' },
 });

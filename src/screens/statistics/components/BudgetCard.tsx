@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import type { FC } from 'react';
 import { AppPressable } from '../../../components/ui/AppPressable';
 import { Card } from '../../../components/ui/Card';
@@ -15,18 +16,20 @@ import { SegmentLink } from './SegmentLink';
 interface Props {
   periods: CostSegment[];
   withoutCost: Segment;
+  /** The order in which every period lists its amounts. */
+  currencies: string[];
 }
 
-export const BudgetCard: FC<Props> = ({ periods, withoutCost }) => {
+export const BudgetCard: FC<Props> = ({ periods, withoutCost, currencies }) => {
   const openFilteredList = useOpenFilteredList();
   return (
     <Card title="Budget" note="What you plan to renew">
       <RowGroup>
         {periods.map(({ label, count, costs, filter }) => {
           const countText = formatCount(count, 'domain');
-          const amounts = costs.map(({ total, currency }) =>
-            formatMoney(total, currency),
-          );
+          const amounts = sortBy(costs, ({ currency }) =>
+            currencies.indexOf(currency),
+          ).map(({ total, currency }) => formatMoney(total, currency));
           return (
             <AppPressable
               key={label}

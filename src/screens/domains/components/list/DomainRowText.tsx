@@ -22,8 +22,8 @@ export const DomainRowText: FC<Props> = ({ domain, summary }) => {
   const lineStyle = isStacked ? styles.stackedLine : [layout.row, styles.line];
   return (
     <View style={styles.lines}>
-      <View style={lineStyle}>
-        <AppText variant="cardTitle" numberOfLines={2} style={layout.shrink}>
+      <View style={isStacked ? styles.stackedLine : layout.splitRow}>
+        <AppText variant="cardTitle" numberOfLines={2}>
           {domain.name}
         </AppText>
         <Badge

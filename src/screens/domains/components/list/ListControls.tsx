@@ -10,7 +10,7 @@ import {
   selectSearchIndex,
 } from '../../../../state/selectors/listSelectors';
 import { queryChanged } from '../../../../state/slices/listSlice';
-import { layout } from '../../../../theme/layout';
+import { layout, useLayoutSize } from '../../../../theme/layout';
 import { FilterSheet } from '../sheets/FilterSheet';
 import { SortSheet } from '../sheets/SortSheet';
 import { FilterChips } from './FilterChips';
@@ -21,6 +21,7 @@ const RunProgress: FC = () => useCheckProgress();
 export const ListControls: FC = () => {
   const store = useAppStore();
   const query = useAppSelector(selectQuery);
+  const { isNarrow } = useLayoutSize();
   const { openOverlay } = useOverlays();
   return (
     <View>
@@ -28,7 +29,7 @@ export const ListControls: FC = () => {
         <View style={layout.fill}>
           <SearchField
             label="Search domains"
-            placeholder="Name, registrar or tag"
+            placeholder={isNarrow ? 'Search' : 'Name, registrar or tag'}
             value={query}
             onChangeText={text => store.dispatch(queryChanged(text))}
             // Builds the index while the keyboard opens, ahead of the first keystroke.

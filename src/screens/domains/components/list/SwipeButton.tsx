@@ -1,5 +1,5 @@
 import type { FC } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { AppText } from '../../../../components/ui/AppText';
 import { Icon } from '../../../../components/ui/Icon';
@@ -15,6 +15,9 @@ export interface SwipeAction {
   onPress: () => void;
 }
 
+// Wider buttons would overlap those of the other side, so larger text gets a larger icon instead.
+const MAX_LABEL_FONT_SCALE = 1.2;
+
 export const SwipeButton: FC<SwipeAction> = ({
   label,
   icon,
@@ -22,6 +25,7 @@ export const SwipeButton: FC<SwipeAction> = ({
   onPress,
 }) => {
   const { colors } = useTheme();
+  const hasLabel = useWindowDimensions().fontScale <= MAX_LABEL_FONT_SCALE;
   return (
     // React Native's own Pressable conflicts with the swipe gesture.
     <Pressable
@@ -34,10 +38,12 @@ export const SwipeButton: FC<SwipeAction> = ({
         { backgroundColor: colors[background] },
       ]}
     >
-      <Icon name={icon} size={22} color="onFill" />
-      <AppText variant="label" color="onFill">
-        {label}
-      </AppText>
+      <Icon name={icon} size={hasLabel ? 22 : 36} color="onFill" />
+      {hasLabel && (
+        <AppText variant="label" color="onFill">
+          {label}
+        </AppText>
+      )}
     </Pressable>
   );
 };

@@ -1,9 +1,10 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import type { FC, ReactElement, ReactNode, RefObject } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { ViewStyle } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, {
+  SwipeDirection,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { layout } from '../../../../theme/layout';
 import { spacing } from '../../../../theme/spacing';
@@ -22,8 +23,6 @@ interface Props {
 }
 
 const BUTTON_WIDTH = 80;
-// Two larger buttons would not fit on a 320 pt screen.
-const MAX_BUTTON_SCALE = 1.6;
 
 export const SwipeableRow: FC<Props> = ({
   itemKey,
@@ -34,13 +33,9 @@ export const SwipeableRow: FC<Props> = ({
   children,
 }) => {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const buttonWidth =
-    BUTTON_WIDTH *
-    Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_BUTTON_SCALE);
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [
-    itemKey,
-    isEnabled,
-  ]);
+
+  const [swipeDirection, setSwipeDirection] =
+    useRecyclingState<SwipeDirection | null>(null, [itemKey, isEnabled]);
 
   const closeRow = useCallback((): void => swipeableRef.current?.close(), []);
 
@@ -54,12 +49,12 @@ export const SwipeableRow: FC<Props> = ({
     }
   }, [closeOpenRowRef, closeRow, isEnabled, itemKey]);
 
-  const revealActions = (): void => {
+  const revealActions = (direction: SwipeDirection): void => {
     if (closeOpenRowRef.current !== closeRow) {
       closeOpenRowRef.current?.();
       closeOpenRowRef.current = closeRow;
     }
-    setIsRevealed(true);
+    setSwipeDirection(direction);
   };
 
   const runAction = (action: SwipeAction): void => {
@@ -70,16 +65,18 @@ export const SwipeableRow: FC<Props> = ({
   // The buttons mount only once a swipe starts, but the swipe needs their width before that.
   const renderActions = (
     actions: SwipeAction[],
-    sideStyle: ViewStyle,
+    revealDirection: SwipeDirection,
   ): ReactElement => (
     <View
       style={[
         styles.actions,
-        sideStyle,
-        { width: actions.length * buttonWidth },
+        revealDirection === SwipeDirection.RIGHT
+          ? styles.leading
+          : styles.trailing,
+        { width: actions.length * BUTTON_WIDTH },
       ]}
     >
-      {isRevealed &&
+      {swipeDirection === revealDirection &&
         actions.map(action => (
           <SwipeButton
             key={action.label}
@@ -97,11 +94,15 @@ export const SwipeableRow: FC<Props> = ({
       overshootFriction={8}
       leftThreshold={40}
       rightThreshold={40}
-      renderLeftActions={() => renderActions(leadingActions, styles.leading)}
-      renderRightActions={() => renderActions(trailingActions, styles.trailing)}
+      renderLeftActions={() =>
+        renderActions(leadingActions, SwipeDirection.RIGHT)
+      }
+      renderRightActions={() =>
+        renderActions(trailingActions, SwipeDirection.LEFT)
+      }
       onSwipeableOpenStartDrag={revealActions}
       onSwipeableWillOpen={revealActions}
-      onSwipeableClose={() => setIsRevealed(false)}
+      onSwipeableClose={() => setSwipeDirection(null)}
       containerStyle={layout.readableWidth}
       childrenContainerStyle={styles.content}
     >

@@ -53,7 +53,7 @@ export const AddTagSheet: FC<Props> = ({ domains }) => {
         control={control}
         name="tags"
         label="Tag"
-        placeholder="For example, a client’s name"
+        placeholder="Client or project"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"

@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { MenuSheet } from '../../../../components/modals/MenuSheet';
+import type { MenuItem } from '../../../../components/modals/MenuSheet';
 import { useOverlays } from '../../../../components/modals/overlayContext';
 import { SearchableMenuSheet } from '../../../../components/modals/SearchableMenuSheet';
 import { createRemoveTagEdit } from '../../../../rules/domainEdits';
@@ -58,7 +59,9 @@ export const BulkEditSheet: FC<Props> = ({ domains }) => {
     field: 'autoRenew' | 'willRenew',
     title: string,
   ): void => {
-    const items = [true, false].map(value => ({
+    const items = [true, false].map((value): MenuItem => ({
+      icon: value ? 'checkmark' : 'close',
+      accent: value ? 'primary' : 'neutral',
       title: value ? 'Turn on' : 'Turn off',
       onPress: () =>
         applyEdit(

@@ -11,6 +11,7 @@ import { useAppSelector } from '../../../../state/hooks';
 import { selectSelectedDomains } from '../../../../state/selectors/listSelectors';
 import { checkDomains } from '../../../../state/thunks/statusThunks';
 import type { Accent } from '../../../../theme/colors';
+import { useLayoutSize } from '../../../../theme/layout';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../theme/spacing';
 import { useConfirmDelete } from '../../hooks/useConfirmDelete';
 import { ExportSheet } from '../sheets/ExportSheet';
@@ -29,6 +30,7 @@ export const SelectionBar: FC = () => {
   const { openOverlay } = useOverlays();
   const confirmDelete = useConfirmDelete();
   const runCheck = useRunCheck();
+  const { isStacked } = useLayoutSize();
   const actions: BulkAction[] = [
     {
       label: 'Renewed',
@@ -67,7 +69,7 @@ export const SelectionBar: FC = () => {
             label={label}
             disabled={domains.length === 0}
             onPress={onPress}
-            style={styles.action}
+            style={[styles.action, isStacked && styles.wideAction]}
           >
             <Icon name={icon} size={24} color={accent} />
             <AppText variant="badge" color={accent}>
@@ -89,4 +91,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
   },
+  wideAction: { flexBasis: '30%' },
 });

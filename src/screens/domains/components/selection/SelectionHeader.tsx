@@ -3,19 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { TabHeader } from '../../../../components/layout/TabHeader';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { TextButton } from '../../../../components/ui/TextButton';
-import { summarizeSubset } from '../../../../rules/list/listSummary';
 import { useAppDispatch, useAppSelector } from '../../../../state/hooks';
 import {
   selectSelectedDomains,
   selectVisibleDomains,
 } from '../../../../state/selectors/listSelectors';
 import { selectionChanged } from '../../../../state/slices/listSlice';
-import { layout } from '../../../../theme/layout';
+import { layout, useLayoutSize } from '../../../../theme/layout';
 import { spacing } from '../../../../theme/spacing';
+import { formatInteger } from '../../../../utils/formatNumber';
 import { useAndroidBack } from '../../../../utils/useAndroidBack';
 
 export const SelectionHeader: FC = () => {
   const dispatch = useAppDispatch();
+  const { isStacked } = useLayoutSize();
   const visibleDomains = useAppSelector(selectVisibleDomains);
   const selectedDomains = useAppSelector(selectSelectedDomains);
   const areAllSelected =
@@ -25,24 +26,34 @@ export const SelectionHeader: FC = () => {
     dispatch(selectionChanged(null));
   };
 
+  const selectAllButton = {
+    label: areAllSelected ? 'Select none' : 'Select all',
+    onPress: () =>
+      dispatch(
+        selectionChanged(
+          areAllSelected ? [] : visibleDomains.map(({ id }) => id),
+        ),
+      ),
+  };
+
   useAndroidBack(true, endSelection);
 
   return (
     <View style={[layout.readableWidth, styles.header]}>
       <TabHeader
         title="Select"
-        summary={summarizeSubset(selectedDomains, visibleDomains.length)}
+        summary={`${formatInteger(selectedDomains.length)} of ${formatInteger(visibleDomains.length)} selected`}
       >
-        <TextButton
-          label={areAllSelected ? 'Select none' : 'Select all'}
-          onPress={() =>
-            dispatch(
-              selectionChanged(
-                areAllSelected ? [] : visibleDomains.map(({ id }) => id),
-              ),
-            )
-          }
-        />
+        {isStacked ? (
+          <IconButton
+            {...selectAllButton}
+            icon="checkmark-done"
+            color={areAllSelected ? 'onPrimary' : 'textSecondary'}
+            background={areAllSelected ? 'primary' : 'border'}
+          />
+        ) : (
+          <TextButton {...selectAllButton} />
+        )}
         <IconButton
           label="Done"
           icon="close"

@@ -64,7 +64,7 @@ export const AutoRenewSheet: FC<Props> = ({ domains }) => {
   return (
     <BottomSheet
       title="Confirm renewals"
-      hasList
+      listRowCount={domains.length}
       footer={
         <AsyncButton
           label={`Mark ${formatInteger(selectedDomains.length)} as renewed`}
@@ -83,7 +83,7 @@ export const AutoRenewSheet: FC<Props> = ({ domains }) => {
           <>
             <AppText color="textSecondary">
               Auto-renewal can fail, for example when a card expires. Check with
-              your registrar, then tick the domains that renewed.
+              your registrar, and untick any that didn’t renew.
             </AppText>
             <View style={layout.row}>
               <TextButton
