@@ -9,7 +9,7 @@ import { createSampleResults } from './sampleData/sampleResponses';
 
 type StoredValues = Record<string, string>;
 
-interface Scenario {
+export interface Scenario {
   /** What storage holds on the first visit. */
   createValues(): StoredValues;
   configureServices?(services: FakeServices): void;

@@ -4,7 +4,6 @@ import { FakeFiles } from './fakeFiles';
 import { FakeLifecycle } from './fakeLifecycle';
 import { FakeNetwork } from './fakeNetwork';
 import { FakeNotifier } from './fakeNotifier';
-import { FakePicker } from './FakePicker';
 import { createFakeStorage } from './fakeStorage';
 import type { FakeStorage } from './fakeStorage';
 
@@ -32,6 +31,7 @@ export const createFakeServices = (
     notifier: new FakeNotifier(clock),
     lifecycle: new FakeLifecycle(),
     files: new FakeFiles(),
-    dateTimePicker: { presentation: 'inline', Picker: FakePicker },
+    // Callers that render screens replace this with FakePicker, which needs React Native.
+    dateTimePicker: { presentation: 'dialog', openDialog: async () => null },
   };
 };

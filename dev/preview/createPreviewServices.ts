@@ -1,11 +1,22 @@
 import { del, get, set } from 'idb-keyval';
 import type { AppServices } from '../../src/services/appServices';
+import { createChunkedStorage } from '../../src/services/storage/chunkedStorage';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { FakePicker } from '../fakes/FakePicker';
 import { createFakeStorage } from '../fakes/fakeStorage';
 import { getSampleResponse } from '../sampleData/sampleResponses';
 import { SCENARIOS } from '../scenarios';
+import type { Scenario } from '../scenarios';
 import { browserFiles } from './browserFiles';
 import { displayNotification, renderControls } from './controls';
+
+const createInitialValues = async (
+  scenario: Scenario,
+): Promise<Map<string, string>> => {
+  const storage = createFakeStorage();
+  await createChunkedStorage(storage).write(scenario.createValues());
+  return storage.values;
+};
 
 /** The fakes, with each scenario's storage kept in IndexedDB across reloads. */
 export const createPreviewServices = async (
@@ -19,12 +30,13 @@ export const createPreviewServices = async (
   }
   const values =
     (await get<Map<string, string>>(scenarioName)) ??
-    new Map(Object.entries(scenario.createValues()));
+    (await createInitialValues(scenario));
   const services = createFakeServices(
     createFakeStorage(values, () => set(scenarioName, values)),
   );
   const { notifier, network, lifecycle } = services;
 
+  services.dateTimePicker = { presentation: 'inline', Picker: FakePicker };
   network.getResponse = getSampleResponse;
   notifier.permission = 'granted';
   notifier.onDeliver = notification =>
