@@ -4,12 +4,10 @@ import { useServices } from './useServices';
 export const useOpenSystemSettings = (): (() => Promise<void>) => {
   const { notifier } = useServices();
   return () =>
-    notifier
-      .openSystemSettings()
-      .catch(() =>
-        displayToast({
-          kind: 'error',
-          message: 'Couldn’t open the system settings',
-        }),
-      );
+    notifier.openSystemSettings().catch(() =>
+      displayToast({
+        kind: 'error',
+        message: 'Couldn’t open the system settings',
+      }),
+    );
 };

@@ -19,7 +19,8 @@ it.each([
 
 it.each([
   ['-1', 'Cost must be 0 or more'],
-  ['1,500', 'Leave out the comma, or use two decimals'],
+  ['1,500', 'Leave out the separator, or use two decimals'],
+  ['1.500', 'Leave out the separator, or use two decimals'],
   ['.', 'Cost must be a number'],
   ['1.2.3', 'Cost must be a number'],
   ['1e3', 'Cost must be a number'],

@@ -4,8 +4,8 @@ import { costSchema } from './domainSchema';
 const PLAIN_AMOUNT = /^-?(?:\d+[.,]?\d*|[.,]\d+)$/;
 const COMMA_GROUPED_AMOUNT = /^\d{1,3}(?:,\d{3})+(?:\.\d*)?$/;
 const DOT_GROUPED_AMOUNT = /^\d{1,3}(?:\.\d{3})+(?:,\d*)?$/;
-// The app prints thousands this way, and many keypads type decimals this way.
-const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2},\d{3}$/;
+// "1,500" and "1.500" can be thousands or decimals. "12.999" is rounded like any decimal.
+const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2}(?:,\d{3}|\.\d\d0)$/;
 
 /** Returns NaN if `text` is not an amount. */
 const parseAmount = (text: string): number => {
@@ -26,7 +26,7 @@ export const costInputSchema = z
   .overwrite(text => text.replace(/\s/g, ''))
   .refine(
     text => !AMBIGUOUS_AMOUNT.test(text),
-    'Leave out the comma, or use two decimals',
+    'Leave out the separator, or use two decimals',
   )
   .transform(text => (text === '' ? null : parseAmount(text)))
   .pipe(costSchema.nullable());

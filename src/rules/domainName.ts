@@ -18,6 +18,7 @@ const INVISIBLE_CHARACTERS =
   /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
 const SCHEME_AND_USER_INFO = /^https?:\/\/(?:[^/?#]*@)?/i;
 const PORT_OR_PATH_START = /(?::\d{1,5})?(?:[/?#]|$)/;
+const BARE_HOST = /^[\w.-]+$/;
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 // The lookahead rejects an all-digit last label, and with it IPv4 addresses.
 const HOSTNAME =
@@ -26,6 +27,9 @@ const HOSTNAME =
 const WWW_PREFIX = /^(?:www\.)+(?=[^.]+\.)/;
 
 const extractHost = (input: string): string => {
+  if (BARE_HOST.test(input)) {
+    return input;
+  }
   const address = input
     .replace(INVISIBLE_CHARACTERS, '')
     .trim()

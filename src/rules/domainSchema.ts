@@ -1,4 +1,3 @@
-import round from 'lodash/round';
 import uniq from 'lodash/uniq';
 import * as z from 'zod';
 import { CATEGORIES } from '../types/domain';
@@ -7,7 +6,7 @@ import { formatInteger } from '../utils/formatNumber';
 import { MIN_DATE } from '../utils/isoDate';
 import { parseDomainName } from './domainName';
 
-export const MAX_NOTES_LENGTH = 5000;
+const MAX_NOTES_LENGTH = 5000;
 const MAX_TAG_LENGTH = 30;
 export const MAX_TAG_COUNT = 100;
 const MAX_REGISTRAR_LENGTH = 200;
@@ -26,12 +25,15 @@ const createDateSchema = (message: string): z.ZodISODate =>
     .date(message)
     .refine(date => date >= MIN_DATE, 'Choose a date from 1900 onwards');
 
+// EPSILON rounds 1.005 up, which is stored just below that. `abs` turns -0 into 0.
+const roundCost = (cost: number): number =>
+  Math.abs(Math.round(cost * 100 * (1 + Number.EPSILON))) / 100;
+
 export const costSchema = z
   .number('Cost must be a number')
   .min(0, 'Cost must be 0 or more')
   .max(MAX_COST, `Cost can be at most ${formatInteger(MAX_COST)}`)
-  // -0 passes the minimum and would be displayed as "-0.00".
-  .overwrite(cost => Math.abs(round(cost, 2)));
+  .overwrite(roundCost);
 
 // Any three letters pass, so that a record in a withdrawn currency stays valid.
 export const currencySchema = z
@@ -40,7 +42,7 @@ export const currencySchema = z
   .toUpperCase()
   .regex(/^[A-Z]{3}$/);
 
-export const tagSchema = z
+const tagSchema = z
   .string('Each tag must be text')
   .trim()
   .toLowerCase()

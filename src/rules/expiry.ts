@@ -1,4 +1,5 @@
 import type { ExpiryState, IsoDate } from '../types/domain';
+import type { DateRange } from '../types/list';
 import { formatCount } from '../utils/formatNumber';
 import {
   addDays,
@@ -25,11 +26,11 @@ export const getExpiryState = (daysLeft: number): ExpiryState => {
   return daysLeft <= EXPIRING_SOON_DAY_COUNT ? 'expiringSoon' : 'active';
 };
 
-/** The expiry dates that have `state`, inclusive. Filters compare these instead of counting days. */
+/** The expiry dates that have `state`. Filters compare these instead of counting days. */
 export const getExpiryStateRange = (
   state: ExpiryState,
   today: IsoDate,
-): { start: IsoDate; end: IsoDate } =>
+): DateRange =>
   ({
     expired: { start: MIN_DATE, end: addDays(today, -1) },
     expiringSoon: {

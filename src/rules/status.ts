@@ -55,8 +55,12 @@ export const findStaleResultIds = (
   previousDomains: Domain[],
   nextDomains: Domain[],
 ): string[] => {
-  const nextById = indexById(nextDomains);
+  // An edit leaves all other records at their index, so those need no comparison.
+  const nextById = indexById(
+    nextDomains.filter((next, index) => next !== previousDomains[index]),
+  );
   return previousDomains
+    .filter((previous, index) => previous !== nextDomains[index])
     .filter(previous => {
       const next = nextById.get(previous.id);
       return isCheckObsolete(previous, next) || next?.name !== previous.name;

@@ -7,18 +7,21 @@ import type { StatusResult } from '../types/status';
 import { storedDomainSchema } from './domainSchema';
 import { storedSettingsSchema } from './settings';
 
-const domainsSchema = z.array(storedDomainSchema);
+// These two are read before the first screen, and a compiled schema is several times faster.
+const domainsSchema = z.compile(z.array(storedDomainSchema));
 
-const statusResultsSchema = z.array(
-  z.object({
-    domainId: z.string(),
-    status: z.enum(STATUSES),
-    responseMs: z.number().nullable(),
-    checkedUrl: z.string().nullable(),
-    redirectUrl: z.string().nullable().default(null),
-    httpCode: z.number().nullable(),
-    checkedAt: z.string(),
-  }),
+const statusResultsSchema = z.compile(
+  z.array(
+    z.object({
+      domainId: z.string(),
+      status: z.enum(STATUSES),
+      responseMs: z.number().nullable(),
+      checkedUrl: z.string().nullable(),
+      redirectUrl: z.string().nullable().default(null),
+      httpCode: z.number().nullable(),
+      checkedAt: z.string(),
+    }),
+  ),
 );
 
 const remindersSchema = z.array(

@@ -1,6 +1,12 @@
 import type { Category, ExpiryState, IsoDate } from './domain';
 import type { Status } from './status';
 
+/** Both ends are inclusive. */
+export interface DateRange {
+  start: IsoDate;
+  end: IsoDate;
+}
+
 /** A domain is shown if it meets every criterion that is set. */
 export interface DomainFilter {
   expiryState?: ExpiryState;
@@ -14,8 +20,7 @@ export interface DomainFilter {
   whoisPrivacy?: true;
   willRenew?: true;
   hasNoCost?: true;
-  /** Both ends are inclusive. */
-  expiryRange?: { label: string; start: IsoDate; end: IsoDate };
+  expiryRange?: DateRange & { label: string };
   subset?: { label: string; domainIds: string[] };
 }
 

@@ -7,7 +7,7 @@ import { createRenewalEdit } from '../../src/rules/domainEdits';
 import { createFormValues, domainFormSchema } from '../../src/rules/domainForm';
 import { getDaysLeft } from '../../src/rules/expiry';
 import { planNotifications } from '../../src/rules/reminders/planNotifications';
-import { computeTimeline } from '../../src/rules/statistics/timeline';
+import { computeStatistics } from '../../src/rules/statistics/computeStatistics';
 import { saveDomain } from '../../src/state/thunks/domainThunks';
 import { formatDate } from '../../src/utils/formatDate';
 import { toIsoDate } from '../../src/utils/isoDate';
@@ -56,7 +56,7 @@ it('keeps a date that is saved, reopened and saved again', async () => {
 });
 
 it('counts 1 March in March', () => {
-  const { months } = computeTimeline([MARCH_DOMAIN], '2027-01-01');
+  const { months } = computeStatistics([MARCH_DOMAIN], '2027-01-01').timeline;
 
   expect(months[2]).toMatchObject({ label: 'March 2027', count: 1 });
 });

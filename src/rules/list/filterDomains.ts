@@ -1,5 +1,5 @@
 import type { Domain, IsoDate } from '../../types/domain';
-import type { DomainFilter } from '../../types/list';
+import type { DateRange, DomainFilter } from '../../types/list';
 import type { StatusResults } from '../../types/status';
 import { getExpiryStateRange } from '../expiry';
 import { getStatus } from '../status';
@@ -10,7 +10,7 @@ export const getRegistrarKey = (registrar: string | null): string | null =>
   registrar?.toLowerCase() ?? null;
 
 const matchExpiry =
-  ({ start, end }: { start: IsoDate; end: IsoDate }): Predicate =>
+  ({ start, end }: DateRange): Predicate =>
   domain =>
     domain.expiryDate >= start && domain.expiryDate <= end;
 

@@ -1,6 +1,6 @@
 import { createDomain } from '../../../dev/sampleData/createDomain';
 import { domainFieldsSchema } from '../domainSchema';
-import { countByCategory, countByRegistrar, countByTag } from './segments';
+import { countByCategory, groupByRegistrar, countByTag } from './segments';
 
 const parseDomains = (field, values) =>
   values.map(value =>
@@ -13,13 +13,13 @@ const formatSegments = segments =>
 it('counts spellings of a registrar that differ in case as one', () => {
   const domains = parseDomains('registrar', ['Porkbun', 'porkbun', 'PORKBUN ']);
 
-  expect(formatSegments(countByRegistrar(domains))).toEqual(['Porkbun: 3']);
+  expect(formatSegments(groupByRegistrar(domains))).toEqual(['Porkbun: 3']);
 });
 
 it('counts domains without a registrar under their own label', () => {
   const domains = parseDomains('registrar', ['null', null, '']);
 
-  expect(formatSegments(countByRegistrar(domains))).toEqual([
+  expect(formatSegments(groupByRegistrar(domains))).toEqual([
     'No registrar: 2',
     'null: 1',
   ]);

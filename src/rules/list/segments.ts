@@ -1,3 +1,4 @@
+import flatMap from 'lodash/flatMap';
 import orderBy from 'lodash/orderBy';
 import type { Domain } from '../../types/domain';
 import type { Segment } from '../../types/list';
@@ -6,25 +7,40 @@ import { getRegistrarKey } from './filterDomains';
 
 export const NO_REGISTRAR_LABEL = 'No registrar';
 
-const sortByCount = (segments: Segment[]): Segment[] =>
-  orderBy(segments, ['count', 'label'], ['desc', 'asc']);
+interface RegistrarGroup extends Segment {
+  domains: Domain[];
+}
 
-/** Spellings that differ only in case form one segment, labelled with the first. */
-export const countByRegistrar = (domains: Domain[]): Segment[] =>
-  sortByCount(
-    [
-      ...groupByKey(domains, domain =>
-        getRegistrarKey(domain.registrar),
-      ).values(),
-    ].map(group => {
-      const { registrar } = group[0];
+const sortByCount = <Item extends Segment>(segments: Item[]): Item[] =>
+  orderBy(
+    segments,
+    [segment => segment.count, segment => segment.label],
+    ['desc', 'asc'],
+  );
+
+/** Spellings that differ only in case form one group, labelled with the first. */
+export const groupByRegistrar = (domains: Domain[]): RegistrarGroup[] => {
+  const groupsBySpelling = groupByKey(domains, domain => domain.registrar);
+  const spellingsByKey = groupByKey(
+    [...groupsBySpelling.keys()],
+    getRegistrarKey,
+  );
+  return sortByCount(
+    [...spellingsByKey.values()].map(spellings => {
+      const [registrar] = spellings;
+      const group = flatMap(
+        spellings,
+        spelling => groupsBySpelling.get(spelling) ?? [],
+      );
       return {
         label: registrar ?? NO_REGISTRAR_LABEL,
         count: group.length,
         filter: { registrar },
+        domains: group,
       };
     }),
   );
+};
 
 export const countByCategory = (domains: Domain[]): Segment[] =>
   sortByCount(

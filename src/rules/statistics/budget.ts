@@ -1,27 +1,23 @@
-import type { Domain, IsoDate } from '../../types/domain';
-import type { DomainFilter } from '../../types/list';
+import type { IsoDate } from '../../types/domain';
 import { addDays, addYears } from '../../utils/isoDate';
-import { filterDomains } from '../list/filterDomains';
-import { createCostSegment } from './timeline';
-import type { CostSegment } from './timeline';
+import { sumRange } from './expiryDays';
+import type { CostSegment, ExpiryDay } from './expiryDays';
 
 /** What is due in three periods that all start today. */
 export const computeBudget = (
-  domains: Domain[],
+  days: ExpiryDay[],
   today: IsoDate,
 ): CostSegment[] =>
   [
-    { label: 'Next 30 days', end: addDays(today, 30) },
-    { label: 'Next 90 days', end: addDays(today, 90) },
-    { label: 'Next 12 months', end: addYears(today, 1) },
-  ].map(({ label, end }) => {
-    const filter: DomainFilter = {
-      expiryRange: { label, start: today, end },
-      willRenew: true,
+    { label: 'Next 30 days', start: today, end: addDays(today, 30) },
+    { label: 'Next 90 days', start: today, end: addDays(today, 90) },
+    { label: 'Next 12 months', start: today, end: addYears(today, 1) },
+  ].map(expiryRange => {
+    const { renewalCount, costs } = sumRange(days, expiryRange);
+    return {
+      label: expiryRange.label,
+      filter: { expiryRange, willRenew: true },
+      count: renewalCount,
+      costs,
     };
-    return createCostSegment(
-      label,
-      filter,
-      filterDomains(domains, filter, today),
-    );
   });

@@ -1,15 +1,17 @@
-import type { Domain, IsoDate } from '../../types/domain';
+import type { Domain, ExpiryState, IsoDate } from '../../types/domain';
 import type { DomainFilter, Segment } from '../../types/list';
 import { sumCosts } from '../costTotals';
 import type { CostTotal } from '../costTotals';
-import { EXPIRY_STATE_LABELS } from '../expiry';
+import { EXPIRY_STATE_LABELS, getExpiryStateRange } from '../expiry';
 import { filterDomains } from '../list/filterDomains';
 import { countByCategory } from '../list/segments';
 import { computeBudget } from './budget';
+import { listExpiryDays, sumRange } from './expiryDays';
+import type { CostSegment } from './expiryDays';
 import { rankRegistrars, rankTags } from './rankings';
 import type { Ranking } from './rankings';
 import { computeTimeline } from './timeline';
-import type { CostSegment, Timeline } from './timeline';
+import type { Timeline } from './timeline';
 
 export interface Statistics {
   summary: Record<
@@ -34,20 +36,22 @@ export const computeStatistics = (
     filter,
     count: filterDomains(domains, filter, today).length,
   });
+  const days = listExpiryDays(domains);
+  const createExpirySegment = (expiryState: ExpiryState): Segment => ({
+    label: EXPIRY_STATE_LABELS[expiryState],
+    filter: { expiryState },
+    count: sumRange(days, getExpiryStateRange(expiryState, today)).count,
+  });
   return {
     summary: {
       total: createSegment('Total', {}),
-      expiringSoon: createSegment(EXPIRY_STATE_LABELS.expiringSoon, {
-        expiryState: 'expiringSoon',
-      }),
-      expired: createSegment(EXPIRY_STATE_LABELS.expired, {
-        expiryState: 'expired',
-      }),
+      expiringSoon: createExpirySegment('expiringSoon'),
+      expired: createExpirySegment('expired'),
       autoRenew: createSegment('Auto-renew', { autoRenew: true }),
       whoisPrivacy: createSegment('WHOIS privacy', { whoisPrivacy: true }),
     },
-    timeline: computeTimeline(domains, today),
-    budget: computeBudget(domains, today),
+    timeline: computeTimeline(days, today),
+    budget: computeBudget(days, today),
     withoutCost: createSegment('No cost', { hasNoCost: true }),
     costs: sumCosts(domains),
     registrars: rankRegistrars(domains),

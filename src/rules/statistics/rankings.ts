@@ -1,7 +1,6 @@
 import type { Domain } from '../../types/domain';
 import type { Segment } from '../../types/list';
-import { getRegistrarKey } from '../list/filterDomains';
-import { countByRegistrar, countByTag } from '../list/segments';
+import { groupByRegistrar, countByTag } from '../list/segments';
 
 export interface Ranking {
   top: Segment[];
@@ -30,14 +29,14 @@ const createOtherSegment = (
       };
 
 export const rankRegistrars = (domains: Domain[]): Ranking => {
-  const top = countByRegistrar(domains).slice(0, TOP_REGISTRAR_COUNT);
-  const topKeys = new Set(
-    top.map(({ filter }) => getRegistrarKey(filter.registrar ?? null)),
-  );
-  const otherDomains = domains.filter(
-    domain => !topKeys.has(getRegistrarKey(domain.registrar)),
-  );
-  return { top, other: createOtherSegment('Other registrars', otherDomains) };
+  const groups = groupByRegistrar(domains);
+  const otherDomains = groups
+    .slice(TOP_REGISTRAR_COUNT)
+    .flatMap(group => group.domains);
+  return {
+    top: groups.slice(0, TOP_REGISTRAR_COUNT),
+    other: createOtherSegment('Other registrars', otherDomains),
+  };
 };
 
 export const rankTags = (domains: Domain[]): Ranking => {

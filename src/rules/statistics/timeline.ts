@@ -1,18 +1,12 @@
 import dayjs from 'dayjs';
 import range from 'lodash/range';
-import sumBy from 'lodash/sumBy';
-import type { Domain, IsoDate } from '../../types/domain';
-import type { Segment } from '../../types/list';
+import type { IsoDate } from '../../types/domain';
+import type { DateRange, DomainFilter, Segment } from '../../types/list';
 import { formatMonth } from '../../utils/formatDate';
-import { groupByKey } from '../../utils/groupByKey';
 import { addDays, getMonth, MAX_DATE, toIsoDate } from '../../utils/isoDate';
-import { sumCosts } from '../costTotals';
-import type { CostTotal } from '../costTotals';
-
-export interface CostSegment extends Segment {
-  /** Excludes domains that the user does not plan to renew. */
-  costs: CostTotal[];
-}
+import { getExpiryStateRange } from '../expiry';
+import { sumRange } from './expiryDays';
+import type { CostSegment, ExpiryDay } from './expiryDays';
 
 export interface Timeline {
   expired: CostSegment;
@@ -23,54 +17,37 @@ export interface Timeline {
 
 const MONTH_COUNT = 12;
 
-export const createCostSegment = (
-  label: string,
-  filter: Segment['filter'],
-  domains: Domain[] = [],
-): CostSegment => ({
-  label,
-  filter,
-  count: domains.length,
-  costs: sumCosts(domains.filter(domain => domain.willRenew)),
-});
-
 export const computeTimeline = (
-  domains: Domain[],
+  days: ExpiryDay[],
   today: IsoDate,
 ): Timeline => {
-  const getMonthStart = (monthOffset: number): IsoDate =>
-    toIsoDate(dayjs(today).startOf('month').add(monthOffset, 'month').toDate());
-  const groups = groupByKey(domains, ({ expiryDate }) =>
-    expiryDate < today ? 'expired' : getMonth(expiryDate),
-  );
-
-  const expired = createCostSegment(
-    'Expired',
-    { expiryState: 'expired' },
-    groups.get('expired'),
-  );
-  const months = range(MONTH_COUNT).map(monthOffset => {
-    const start = monthOffset === 0 ? today : getMonthStart(monthOffset);
-    const end = addDays(getMonthStart(monthOffset + 1), -1);
-    const label = formatMonth(getMonth(start));
-    return createCostSegment(
-      label,
-      { expiryRange: { label, start, end } },
-      groups.get(getMonth(start)),
-    );
-  });
-  const laterLabel = `After ${months[MONTH_COUNT - 1].label}`;
-  const later = {
-    label: laterLabel,
-    count:
-      domains.length - sumBy([expired, ...months], segment => segment.count),
-    filter: {
-      expiryRange: {
-        label: laterLabel,
-        start: getMonthStart(MONTH_COUNT),
-        end: MAX_DATE,
-      },
-    },
+  const createSegment = (
+    label: string,
+    dateRange: DateRange,
+    filter: DomainFilter = { expiryRange: { label, ...dateRange } },
+  ): CostSegment => {
+    const { count, costs } = sumRange(days, dateRange);
+    return { label, filter, count, costs };
   };
-  return { expired, months, later };
+  const monthStarts = range(MONTH_COUNT + 1).map(offset =>
+    offset === 0
+      ? today
+      : toIsoDate(dayjs(today).startOf('month').add(offset, 'month').toDate()),
+  );
+  const months = monthStarts.slice(0, MONTH_COUNT).map((start, index) =>
+    createSegment(formatMonth(getMonth(start)), {
+      start,
+      end: addDays(monthStarts[index + 1], -1),
+    }),
+  );
+  return {
+    expired: createSegment('Expired', getExpiryStateRange('expired', today), {
+      expiryState: 'expired',
+    }),
+    months,
+    later: createSegment(`After ${months[MONTH_COUNT - 1].label}`, {
+      start: monthStarts[MONTH_COUNT],
+      end: MAX_DATE,
+    }),
+  };
 };

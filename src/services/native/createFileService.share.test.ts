@@ -34,6 +34,12 @@ describe('shareTextFile', () => {
     );
   });
 
+  test('replaces a lone surrogate and keeps a pair', async () => {
+    await files.shareTextFile({ ...FILE, text: '😀\ud83d' });
+
+    expect(FileSystem.writeFile.mock.lastCall[1]).toBe('😀\ufffd');
+  });
+
   test('shares a file URL with an explicit type', async () => {
     await files.shareTextFile(FILE);
 

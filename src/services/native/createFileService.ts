@@ -82,10 +82,16 @@ const pickTextFile: FileService['pickTextFile'] = async maxByteCount => {
   }
 };
 
+/** The UTF-8 encoder of react-native-fs throws on half of a surrogate pair. */
+const replaceLoneSurrogates = (text: string): string =>
+  text.replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, match =>
+    match.length === 2 ? match : '\ufffd',
+  );
+
 const shareTextFile: FileService['shareTextFile'] = async file => {
   const path = `${EXPORT_DIRECTORY}/${file.fileName}`;
   await FileSystem.mkdir(EXPORT_DIRECTORY);
-  await FileSystem.writeFile(path, file.text, 'utf8');
+  await FileSystem.writeFile(path, replaceLoneSurrogates(file.text), 'utf8');
 
   // The file is kept: an Android target can read it after this resolves.
   const { success } = await Share.open({

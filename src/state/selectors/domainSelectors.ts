@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { findUnconfirmedAutoRenewals } from '../../rules/domainEdits';
-import { countByRegistrar, countByTag } from '../../rules/list/segments';
+import { groupByRegistrar, countByTag } from '../../rules/list/segments';
 import { computeStatistics } from '../../rules/statistics/computeStatistics';
 import type { Domain, IsoDate } from '../../types/domain';
 import { indexById } from '../../utils/indexById';
@@ -25,7 +25,7 @@ export const selectDomain = (
 
 export const selectRegistrarSegments = createSelector(
   [selectDomains],
-  countByRegistrar,
+  groupByRegistrar,
 );
 
 export const selectRegistrarNames = createSelector(

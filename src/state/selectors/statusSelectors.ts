@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getStatus } from '../../rules/status';
 import type { IsoDateTime } from '../../types/domain';
-import type { Status, StatusResult } from '../../types/status';
+import type { Status, StatusResult, StatusResults } from '../../types/status';
 import type { RootState } from '../store';
 import { selectDomains } from './domainSelectors';
 
@@ -31,34 +31,30 @@ export const selectIsCheckPending = (
   return isQueued || selectIsChecking(state, domainId);
 };
 
-const replaceResult = (
+const addResult = (
   summary: StatusSummary,
-  previous: StatusResult | undefined,
-  next: StatusResult | undefined,
+  result: StatusResult | undefined,
 ): void => {
-  summary.counts[getStatus(previous)] -= 1;
-  summary.counts[getStatus(next)] += 1;
-  if (
-    next &&
-    next.status !== 'Unknown' &&
-    next.checkedAt > summary.lastCheckedAt
-  ) {
-    summary.lastCheckedAt = next.checkedAt;
+  if (!result || result.status === 'Unknown') {
+    summary.counts.Unknown += 1;
+    return;
+  }
+  summary.counts[result.status] += 1;
+  if (result.checkedAt > summary.lastCheckedAt) {
+    summary.lastCheckedAt = result.checkedAt;
   }
 };
 
-const selectResults = (state: RootState) => state.status.results;
+const selectResults = (state: RootState): StatusResults => state.status.results;
 
 const selectSummaryBeforeBatch = createSelector(
   [selectDomains, selectResults],
   (domains, results): StatusSummary => {
     const summary = {
-      counts: { Online: 0, Slow: 0, Offline: 0, Unknown: domains.length },
+      counts: { Online: 0, Slow: 0, Offline: 0, Unknown: 0 },
       lastCheckedAt: '',
     };
-    domains.forEach(domain =>
-      replaceResult(summary, undefined, results[domain.id]),
-    );
+    domains.forEach(domain => addResult(summary, results[domain.id]));
     return summary;
   },
 );
@@ -72,9 +68,10 @@ export const selectStatusSummary = createSelector(
   ],
   ({ counts, lastCheckedAt }, results, batch): StatusSummary => {
     const summary = { counts: { ...counts }, lastCheckedAt };
-    Object.keys(batch).forEach(domainId =>
-      replaceResult(summary, results[domainId], batch[domainId]),
-    );
+    for (const [domainId, result] of Object.entries(batch)) {
+      summary.counts[getStatus(results[domainId])] -= 1;
+      addResult(summary, result);
+    }
     return summary;
   },
 );

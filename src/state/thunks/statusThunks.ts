@@ -8,7 +8,7 @@ import {
 import type { CheckOutcome } from '../../services/reachability/checkQueue';
 import { probeDomain } from '../../services/reachability/probeDomain';
 import type { Domain } from '../../types/domain';
-import { selectDomain } from '../selectors/domainSelectors';
+import { selectDomain, selectHasDomains } from '../selectors/domainSelectors';
 import {
   selectSortedDomains,
   selectVisibleDomains,
@@ -30,7 +30,10 @@ import {
 } from '../slices/statusSlice';
 import type { AppThunk, RootState } from '../store';
 
-export type CheckThunk = AppThunk<Promise<CheckOutcome>>;
+type CheckThunk = AppThunk<Promise<CheckOutcome>>;
+
+/** 'allDisabled' means that every domain has its check switched off. */
+export type RunOutcome = CheckOutcome | 'allDisabled';
 
 const BATCH_SIZE = 100;
 
@@ -166,8 +169,13 @@ const selectCheckableIds = (state: RootState): string[] =>
     .filter(domain => domain.statusCheckEnabled)
     .map(domain => domain.id);
 
-export const checkAllDomains = (): CheckThunk => (dispatch, getState) =>
-  dispatch(checkDomains(selectCheckableIds(getState())));
+export const checkAllDomains =
+  (): AppThunk<Promise<RunOutcome>> => async (dispatch, getState) => {
+    const domainIds = selectCheckableIds(getState());
+    return domainIds.length === 0 && selectHasDomains(getState())
+      ? 'allDisabled'
+      : dispatch(checkDomains(domainIds));
+  };
 
 /** Like `checkAllDomains`, but reuses results newer than `statusCacheMinutes`. */
 export const checkStaleDomains =

@@ -10,18 +10,12 @@ import { loadFailed, todayChanged } from '../slices/runtimeSlice';
 import type { AppThunk } from '../store';
 import { cancelChecks } from './statusThunks';
 
-export const refreshToday =
-  (): AppThunk =>
-  (dispatch, _getState, { services }) => {
-    dispatch(todayChanged(toIsoDate(services.clock.getNow())));
-  };
-
 /** Reports a failure through the load state, and writes nothing. */
 export const loadStoredData =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { storage, enqueueWrite }) =>
+  (dispatch, _getState, { services, storage, enqueueWrite }) =>
     enqueueWrite(async () => {
-      dispatch(refreshToday());
+      dispatch(todayChanged(toIsoDate(services.clock.getNow())));
       const values = await Promise.all([
         storage.read('domains'),
         storage.read('settings'),

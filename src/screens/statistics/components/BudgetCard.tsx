@@ -6,7 +6,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { useOpenFilteredList } from '../../../hooks/useOpenFilteredList';
 import { formatMoney } from '../../../rules/money';
-import type { CostSegment } from '../../../rules/statistics/timeline';
+import type { CostSegment } from '../../../rules/statistics/expiryDays';
 import { layout } from '../../../theme/layout';
 import type { Segment } from '../../../types/list';
 import { formatCount } from '../../../utils/formatNumber';
