@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import type { RefObject } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import { Checkmark } from '../../../../components/ui/Checkmark';
 import { IconCircle } from '../../../../components/ui/IconCircle';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
@@ -20,6 +19,7 @@ import type { Domain } from '../../../../types/domain';
 import { useRowActions } from '../../hooks/useRowActions';
 import { useRowSummary } from '../../hooks/useRowSummary';
 import { DomainRowText } from './DomainRowText';
+import { RowPressable } from './RowPressable';
 import { SwipeableRow } from './SwipeableRow';
 
 interface Props {
@@ -62,9 +62,9 @@ export const DomainRow = memo<Props>(({ domain, closeOpenRowRef }) => {
       trailingActions={trailingActions}
       closeOpenRowRef={closeOpenRowRef}
     >
-      <Pressable
+      <RowPressable
         role={isSelecting ? 'checkbox' : 'button'}
-        aria-label={summary.spokenText}
+        label={summary.spokenText}
         aria-checked={isSelecting ? isSelected : undefined}
         accessibilityActions={spokenActions.map(({ label }) => ({
           name: label,
@@ -91,7 +91,7 @@ export const DomainRow = memo<Props>(({ domain, closeOpenRowRef }) => {
           <IconCircle {...CATEGORY_APPEARANCE[domain.category]} size={44} />
         )}
         <DomainRowText domain={domain} summary={summary} />
-      </Pressable>
+      </RowPressable>
     </SwipeableRow>
   );
 });

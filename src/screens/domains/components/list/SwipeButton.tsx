@@ -1,12 +1,12 @@
 import type { FC } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import { AppText } from '../../../../components/ui/AppText';
 import { Icon } from '../../../../components/ui/Icon';
 import type { IconName } from '../../../../components/ui/Icon';
 import type { ColorName } from '../../../../theme/colors';
 import { radii, spacing } from '../../../../theme/spacing';
 import { useTheme } from '../../../../theme/themes';
+import { RowPressable } from './RowPressable';
 
 export interface SwipeAction {
   label: string;
@@ -27,10 +27,9 @@ export const SwipeButton: FC<SwipeAction> = ({
   const { colors } = useTheme();
   const hasLabel = useWindowDimensions().fontScale <= MAX_LABEL_FONT_SCALE;
   return (
-    // React Native's own Pressable conflicts with the swipe gesture.
-    <Pressable
+    <RowPressable
       role="button"
-      aria-label={label}
+      label={label}
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
@@ -44,7 +43,7 @@ export const SwipeButton: FC<SwipeAction> = ({
           {label}
         </AppText>
       )}
-    </Pressable>
+    </RowPressable>
   );
 };
 
