@@ -1,5 +1,5 @@
 import type { ComponentProps, FC } from 'react';
-import { Pressable, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../../theme/themes';
 import { RowContent } from '../ui/RowContent';
 
@@ -19,14 +19,21 @@ export const SwitchRow: FC<Props> = ({ value, onChange, ...content }) => {
     >
       <RowContent {...content}>
         <Switch
-          aria-label={content.title}
+          // Switch does not map `aria-label` to the native prop.
+          accessibilityLabel={content.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.switchOn, false: colors.border }}
           thumbColor={colors.onFill}
           ios_backgroundColor={colors.border}
+          style={styles.switch}
         />
       </RowContent>
     </Pressable>
   );
 };
+
+const styles = StyleSheet.create({
+  // On iOS the default is 'flex-start', which overrides the row's alignment.
+  switch: { alignSelf: 'center' },
+});
