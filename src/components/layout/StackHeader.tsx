@@ -83,6 +83,7 @@ export const StackHeader: FC<Props> = ({
             />
           )}
         </View>
+        {actions !== undefined && <View style={styles.spacer} />}
         {!isTitleBelowButtons && heading}
         <View
           style={[
@@ -104,8 +105,10 @@ const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md, paddingHorizontal: spacing.xs },
   bar: { flexDirection: 'row', alignItems: 'center' },
   // Both sides grow equally, which centres any title that leaves room to spare.
-  side: { flex: 1, minWidth: 44, flexDirection: 'row' },
-  wideSide: { minWidth: 88 },
+  side: { flexGrow: 1, flexBasis: 44, flexDirection: 'row' },
+  wideSide: { flexBasis: 88 },
+  // Grows before the sides do, up to the difference between their widths.
+  spacer: { flexGrow: 100, maxWidth: 44 },
   actions: { justifyContent: 'flex-end' },
   textButton: { paddingLeft: spacing.md },
   heading: { flexShrink: 1, paddingHorizontal: spacing.xs },
