@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/spacing';
 
@@ -9,11 +9,13 @@ export const useBottomPadding = (): number => {
   const [isKeyboardVisible, setIsKeyboardVisible] = useState(false);
 
   useEffect(() => {
+    // The events that KeyboardAvoidingView uses, so that both paddings change together.
+    const isIos = Platform.OS === 'ios';
+    const showEvent = isIos ? 'keyboardWillShow' : 'keyboardDidShow';
+    const hideEvent = isIos ? 'keyboardWillHide' : 'keyboardDidHide';
     const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsKeyboardVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () =>
-        setIsKeyboardVisible(false),
-      ),
+      Keyboard.addListener(showEvent, () => setIsKeyboardVisible(true)),
+      Keyboard.addListener(hideEvent, () => setIsKeyboardVisible(false)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);

@@ -1,0 +1,26 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { installFakeClock } from '../../../test/helpers/testServices';
+import { installAndroidPlatform } from '../../../test/helpers/userActions';
+import { ToastHost } from './ToastHost';
+
+installFakeClock();
+installAndroidPlatform();
+
+test('toasts stay above the Android keyboard', async () => {
+  render(<ToastHost />);
+  await act(() =>
+    screen.root.props.onLayout({
+      persist: jest.fn(),
+      nativeEvent: { layout: { y: 0, height: 800 } },
+    }),
+  );
+
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { screenY: 500 },
+    }),
+  );
+
+  expect(screen.root).toHaveStyle({ paddingBottom: 300 });
+});
