@@ -85,7 +85,14 @@ export const BottomSheet: FC<Props> = ({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + spacing.md }]}
+      style={[
+        styles.container,
+        {
+          paddingTop: insets.top + spacing.md,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       <Animated.View
         role="dialog"

@@ -43,7 +43,12 @@ export const TabBar: FC<BottomTabBarProps> = ({
     <View
       style={[
         styles.bar,
-        { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+        {
+          backgroundColor: colors.surface,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
       ]}
     >
       <View role="tablist" style={[layout.readableWidth, styles.tabs]}>
