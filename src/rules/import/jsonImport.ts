@@ -64,7 +64,8 @@ export const parseJsonImport = (
   }
   // Trimming also removes a byte order mark, which JSON.parse rejects.
   const json = text.trim();
-  if (!json.startsWith('{') || json.includes('\0')) {
+  const isUtf16 = json.startsWith('{\0');
+  if (!json.startsWith('{') || isUtf16) {
     return refuseOtherFormat(json);
   }
   const limitRefusal = checkJsonLimits(json);

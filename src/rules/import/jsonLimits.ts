@@ -9,11 +9,21 @@ import {
   VALUE_LENGTH_REFUSAL,
 } from './refusals';
 
+interface Container {
+  isObject: boolean;
+  itemCount: number;
+}
+
 const MAX_DEPTH = 32;
 const DOMAIN_LIST_DEPTH = 2;
 // Both leave a margin for unknown keys above the largest valid backup.
 const MAX_CONTAINER_COUNT = MAX_DOMAIN_COUNT * 10;
 const MAX_TOKEN_COUNT = MAX_DOMAIN_COUNT * (2 * MAX_TAG_COUNT + 60);
+
+// An object's members up to the next bracket or the next string with an escape.
+const FLAT_MEMBERS = /^[^"[\]{}]*(?:"[^"\\]*"[^"[\]{}]*)*/;
+// Enough for a typical record, and too short to hold a value that is past a limit.
+const MAX_FLAT_MEMBERS_LENGTH = 500;
 
 const DEPTH_REFUSAL = refuseAsUnrecognised(
   'This file is nested too deeply to be a Dotkeep backup.',
@@ -40,48 +50,59 @@ const findStringEnd = (text: string, startIndex: number): number => {
   return index === -1 ? text.length : index;
 };
 
+const findFlatMembersEnd = (text: string, startIndex: number): number => {
+  const excerpt = text.slice(startIndex, startIndex + MAX_FLAT_MEMBERS_LENGTH);
+  return startIndex + (FLAT_MEMBERS.exec(excerpt)?.[0].length ?? 0);
+};
+
 /**
  * Bounds the memory that `JSON.parse` will allocate for `text`: 40 MB of "{},"
  * would become 13 million objects. Does not check the syntax.
  */
 export const checkJsonLimits = (text: string): RefusedImport | null => {
-  // Skips to the next bracket, comma or quote, passing a short key and value at once.
-  const skipPattern = /[^"[\]{},]*(?:"[^"\\]{0,99}"[^"[\]{},]*){0,2}/y;
-  // The number of items seen so far in the open container at each depth.
-  const itemCounts = [1];
-  let depth = 0;
+  const tokenPattern = /["[\]{},]/g;
+  const openContainers: Container[] = [];
   let containerCount = 0;
   let tokenCount = 0;
 
-  while (depth >= 0 && skipPattern.test(text)) {
-    if (
-      ++tokenCount > MAX_TOKEN_COUNT ||
-      containerCount > MAX_CONTAINER_COUNT
-    ) {
-      return VALUE_COUNT_REFUSAL;
-    }
-    const index = skipPattern.lastIndex++;
+  while (tokenPattern.test(text)) {
+    const index = tokenPattern.lastIndex - 1;
     const token = text[index];
     if (token === '"') {
       const endIndex = findStringEnd(text, index);
       if (endIndex - index - 1 > MAX_VALUE_LENGTH) {
         return VALUE_LENGTH_REFUSAL;
       }
-      skipPattern.lastIndex = endIndex + 1;
-    } else if (token === ',') {
-      if (++itemCounts[depth] > MAX_DOMAIN_COUNT) {
-        return depth === DOMAIN_LIST_DEPTH
-          ? DOMAIN_COUNT_REFUSAL
-          : VALUE_COUNT_REFUSAL;
-      }
+      tokenPattern.lastIndex = endIndex + 1;
     } else if (token === '[' || token === '{') {
-      if (++depth > MAX_DEPTH) {
-        return DEPTH_REFUSAL;
-      }
+      openContainers.push({ isObject: token === '{', itemCount: 1 });
       containerCount++;
-      itemCounts[depth] = 1;
-    } else {
-      depth--;
+    } else if (token === ']' || token === '}') {
+      openContainers.pop();
+    }
+
+    const depth = openContainers.length;
+    if (depth === 0) {
+      return null;
+    }
+    if (depth > MAX_DEPTH) {
+      return DEPTH_REFUSAL;
+    }
+    if (
+      ++tokenCount > MAX_TOKEN_COUNT ||
+      containerCount > MAX_CONTAINER_COUNT
+    ) {
+      return VALUE_COUNT_REFUSAL;
+    }
+    const container = openContainers[depth - 1];
+    if (token === ',' && ++container.itemCount > MAX_DOMAIN_COUNT) {
+      return depth === DOMAIN_LIST_DEPTH
+        ? DOMAIN_COUNT_REFUSAL
+        : VALUE_COUNT_REFUSAL;
+    }
+    // One match for a run of members is several times faster than one for each token.
+    if (container.isObject && token !== '"' && token !== ',') {
+      tokenPattern.lastIndex = findFlatMembersEnd(text, index + 1);
     }
   }
   return null;

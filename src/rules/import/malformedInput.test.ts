@@ -121,6 +121,8 @@ describe.each([
 it.each([
   ['empty records', '', '{},', '20,000 domains'],
   ['nested arrays', '', '[', 'nested too deeply'],
+  ['nested objects', '', '{"a":"}","b":', 'nested too deeply'],
+  ['keys', '{', '"a":0,', 'more values'],
   ['one string', '"', 'x', '100,000 characters'],
   ['escaped quotes', '"', '\\"', '100,000 characters'],
   ['tags', '{"tags":[', '0,', 'more values'],
@@ -128,6 +130,12 @@ it.each([
   expect(
     parseJsonImport(JSON_START + prefix + fillFile(fragment), OPTIONS).reason,
   ).toContain(cause);
+});
+
+it('does not count the brackets in a JSON string as nesting', () => {
+  const domain = { ...exportFile.domains[0], notes: '[{'.repeat(1000) };
+  const text = formatJsonExport([domain], OPTIONS.now);
+  expect(parseJsonImport(text, OPTIONS).valid).toEqual([domain]);
 });
 
 it.each([
