@@ -49,6 +49,19 @@ describe('date order', () => {
     expect(getAnswerLabels(result)).toEqual(labels);
   });
 
+  it('follows a format in the header', () => {
+    const { valid } = parseRows('Expiry (MM/DD/YYYY)', ['06/03/2027']);
+    expect(valid[0].expiryDate).toBe('2027-06-03');
+  });
+
+  it('follows the cells if they contradict the header', () => {
+    const { valid } = parseRows('Expiry (MM/DD/YYYY)', [
+      '06/03/2027',
+      '25/03/2027',
+    ]);
+    expect(valid[0].expiryDate).toBe('2027-03-06');
+  });
+
   it('follows a separate answer for each column', () => {
     const parseWith = choices =>
       parseRows('Expiry;Created', ['06/03/2027;06/03/2020'], choices);
@@ -78,6 +91,21 @@ describe('the decimal separator', () => {
     ]);
   });
 
+  it('does not follow from an amount in another currency', () => {
+    expect(parseCosts('Cost', ['$12.99', '1.200 €']).question.text).toContain(
+      '1.200 €',
+    );
+  });
+
+  it('applies the answer only to amounts that have two readings', () => {
+    const cells = ['$12.99', '1.200 €'];
+    const { choices } = parseCosts('Cost', cells).question.answers[1];
+    expect(parseCosts('Cost', cells, choices).valid).toMatchObject([
+      { renewalCost: 12.99 },
+      { renewalCost: 1200 },
+    ]);
+  });
+
   it('follows the answer', () => {
     const { choices } = parseCosts('Cost', ['1.234']).question.answers[1];
     expect(parseCosts('Cost', ['1.234'], choices).valid[0].renewalCost).toBe(
@@ -102,6 +130,10 @@ describe('a cost', () => {
     ['costUSD', '9', 9, 'USD'],
     ['Cost;Currency', '$9;aud', 9, 'AUD'],
     ['Cost;Currency', '9;€', 9, 'EUR'],
+    ['Cost;Currency', '69;RMB', 69, 'CNY'],
+    ['Cost;Currency', '9;US Dollar', 9, 'USD'],
+    ['Cost;Currency', '9;CAD ($)', 9, 'CAD'],
+    ['Cost', '€9 a year', 9, 'EUR'],
     ['更新料金', '￥1,408', 1408, 'JPY'],
     ['续费价格', '¥69.00', 69, 'CNY'],
   ])(

@@ -17,10 +17,21 @@ interface Alternative<Format, Value> {
   value: Value;
 }
 
-/**
- * Reads a column whose cells each have a candidate value for some of `formats`.
- * Asks if the formats that the column allows disagree about any cell.
- */
+/** The formats that read every readable cell; all of `formats` if the column mixes them. */
+export const narrowFormats = <Format extends string>(
+  cells: Partial<Record<Format, unknown>>[],
+  formats: Format[],
+): Format[] => {
+  const readableCells = cells.filter(cell =>
+    formats.some(format => cell[format] !== undefined),
+  );
+  const consistentFormats = formats.filter(format =>
+    readableCells.every(cell => cell[format] !== undefined),
+  );
+  return consistentFormats.length > 0 ? consistentFormats : formats;
+};
+
+/** Each cell holds a candidate value by format. Asks if `formats` disagree about a cell. */
 export const resolveColumn = <Format extends string, Value>(
   cells: Partial<Record<Format, Value>>[],
   formats: Format[],
@@ -29,31 +40,21 @@ export const resolveColumn = <Format extends string, Value>(
     alternatives: Alternative<Format, Value>[],
   ) => CsvQuestion,
 ): ValuesOrQuestion<Value | undefined> => {
-  const readableCells = cells.filter(cell =>
-    formats.some(format => cell[format] !== undefined),
-  );
-  const consistentFormats = formats.filter(format =>
-    readableCells.every(cell => cell[format] !== undefined),
-  );
-  // A column of mixed formats is readable as long as each cell has one meaning.
-  const allowedFormats =
-    consistentFormats.length > 0 ? consistentFormats : formats;
-
   const values = cells.map(cell =>
-    allowedFormats.reduce<Value | undefined>(
+    formats.reduce<Value | undefined>(
       (value, format) => value ?? cell[format],
       undefined,
     ),
   );
   const ambiguousIndex = cells.findIndex((cell, index) =>
-    allowedFormats.some(
+    formats.some(
       format => cell[format] !== undefined && cell[format] !== values[index],
     ),
   );
   if (ambiguousIndex === -1) {
     return { values };
   }
-  const alternatives = allowedFormats.flatMap(format => {
+  const alternatives = formats.flatMap(format => {
     const value: Value | undefined = cells[ambiguousIndex][format];
     return value === undefined ? [] : [{ format, value }];
   });

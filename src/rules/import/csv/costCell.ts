@@ -17,7 +17,8 @@ const MAX_CELL_LENGTH = 40;
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e[+-]?\d+$/i;
 const FREE = /^(?:free|gratis|gratuit|kostenlos)$/;
 const YEARLY_SUFFIX =
-  /(?:(?:\/|per|pro|par|por) ?(?:y|yr|year|annum|jahr|jaar|an|ano|anno|rok|год|年)| p\.?a)\.?$/;
+  /(?:(?:\/|per|pro|par|por| a) ?(?:y|yr|year|annum|jahr|jaar|an|ano|anno|rok|год|年)| p\.?a| yearly| annually)\.?$/;
+const TWO_DECIMALS = /[.,]\d\d$/;
 // As in "12,-" and "Rs. 799".
 const OMITTED_CENTS_OR_ABBREVIATION_DOT = /[.,][-–]+|([a-zа-я])\./g;
 const NUMBER_WITH_AFFIXES = /^([^\d.,-]*)(-?[.,]?\d(?:[\d.,'’ ]*\d)?)(\D*)$/;
@@ -71,3 +72,8 @@ export const isCost = (cell: string): boolean =>
   Object.values(parseCostCell(cell).amounts).some(
     amount => amount !== undefined,
   );
+
+/** False for a bare number, which can also be a year, a count or a switch. */
+export const isFormattedCost = (cell: string): boolean =>
+  isCost(cell) &&
+  (TWO_DECIMALS.test(cell) || parseCostCell(cell).currencies.length > 0);

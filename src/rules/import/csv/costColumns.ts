@@ -1,9 +1,13 @@
 import currencyCodes from 'currency-codes';
 import memoize from 'lodash/memoize';
 import zipWith from 'lodash/zipWith';
-import type { CsvImportOptions, CsvQuestion } from '../../../types/import';
+import type {
+  CsvImportOptions,
+  CsvQuestion,
+  DecimalSeparator,
+} from '../../../types/import';
 import { formatDecimal } from '../../../utils/formatNumber';
-import { resolveColumn } from './columnFormat';
+import { narrowFormats, resolveColumn } from './columnFormat';
 import type { SourceColumn, ValuesOrQuestion } from './columnFormat';
 import { parseCostCell } from './costCell';
 import type { AmountCandidates } from './costCell';
@@ -19,6 +23,8 @@ interface CostColumns {
   renewalCost: ValuesOrQuestion<number | undefined>;
   currency: ValuesOrQuestion<string | undefined>;
 }
+
+const SEPARATORS: DecimalSeparator[] = ['.', ','];
 
 const createCurrencyQuestion = (
   example: string,
@@ -89,17 +95,22 @@ const hasNoDecimals = memoize(
   (currency: string): boolean => currencyCodes.code(currency)?.digits === 0,
 );
 
-/** In a currency without decimals, the separator in "1,500" can only group thousands. */
+/** Settles an amount that has two readings, if its currency or the user's answer can. */
 const narrowAmounts = (
   amounts: AmountCandidates,
   currency: string | undefined,
+  chosenSeparator: DecimalSeparator | undefined,
 ): AmountCandidates => {
   const { '.': pointAmount, ',': commaAmount } = amounts;
-  if (!pointAmount || !commaAmount || !currency || !hasNoDecimals(currency)) {
+  if (!pointAmount || !commaAmount) {
     return amounts;
   }
-  const amount = Math.max(pointAmount, commaAmount);
-  return { '.': amount, ',': amount };
+  // In a currency without decimals, the separator in "1,500" can only group thousands.
+  const amount =
+    currency && hasNoDecimals(currency)
+      ? Math.max(pointAmount, commaAmount)
+      : chosenSeparator && amounts[chosenSeparator];
+  return amount ? { '.': amount, ',': amount } : amounts;
 };
 
 export const readCostColumns = (
@@ -109,19 +120,26 @@ export const readCostColumns = (
 ): CostColumns => {
   const { decimalSeparator } = options;
   const { index, label, cells } = costColumn;
-  const costs = cells.map(parseCostCell);
+  const costs = cells.map(memoize(parseCostCell));
   const currency = readCurrencies(
     costColumn,
     costs.map(cost => cost.currencies),
     currencyCells,
     options,
   );
-  const chosenSeparator = decimalSeparator?.[index];
-  const renewalCost = resolveColumn(
-    costs.map(({ amounts }, rowIndex) =>
-      narrowAmounts(amounts, currency.values?.[rowIndex]),
+  const candidates = costs.map(({ amounts }, rowIndex) =>
+    narrowAmounts(
+      amounts,
+      currency.values?.[rowIndex],
+      decimalSeparator?.[index],
     ),
-    chosenSeparator ? [chosenSeparator] : ['.', ','],
+  );
+  // "$12.99" says nothing about the separator in "1.200 €".
+  const hasSeveralCurrencies =
+    new Set(currency.values?.filter(Boolean)).size > 1;
+  const renewalCost = resolveColumn(
+    candidates,
+    hasSeveralCurrencies ? SEPARATORS : narrowFormats(candidates, SEPARATORS),
     (rowIndex, alternatives) => ({
       text: `Which amount is ${cells[rowIndex]} in “${label}”?`,
       answers: alternatives.map(({ format, value }) => ({

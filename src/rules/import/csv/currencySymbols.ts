@@ -17,10 +17,10 @@ const SYMBOLS_BY_CURRENCIES = {
   MXN: 'MX$',
   TWD: 'NT$',
   BRL: 'R$',
-  EUR: '€ euro euros',
+  EUR: '€ euros',
   GBP: '£',
   CHF: 'Fr SFr',
-  JPY: '円 JP¥ yen',
+  JPY: '円 JP¥',
   CNY: '元 CN¥ RMB',
   KRW: '₩ 원',
   INR: '₹ Rs',
@@ -33,29 +33,33 @@ const SYMBOLS_BY_CURRENCIES = {
   HUF: 'Ft',
   RON: 'lei',
   TRY: '₺ TL',
-  ILS: '₪',
+  ILS: '₪ NIS',
   THB: '฿',
   VND: '₫',
   PHP: '₱',
   NGN: '₦',
 };
 
-const CURRENCIES_BY_SYMBOL = new Map<string, CurrencyCandidates>(
-  currencyCodes.codes().map(code => [code.toLowerCase(), [code]]),
-);
+const CURRENCIES_BY_SYMBOL = new Map<string, CurrencyCandidates>();
+for (const { code, currency: name } of currencyCodes.data) {
+  CURRENCIES_BY_SYMBOL.set(normalizeText(code), [code]);
+  CURRENCIES_BY_SYMBOL.set(normalizeText(name), [code]);
+}
 for (const [codes, symbols] of Object.entries(SYMBOLS_BY_CURRENCIES)) {
   for (const symbol of normalizeText(symbols).split(' ')) {
     CURRENCIES_BY_SYMBOL.set(symbol, codes.split(' '));
   }
 }
 
+// As in "USD" and "USD ($)".
+const CODE_WITH_REMARK = /^([a-z]{3})(?: ?\(.*\))?$/i;
 // These codes are also English words.
 const IGNORED_HEADER_WORDS = ['all', 'top'];
 // The header's language tells which currency "¥" is.
 const JAPANESE_COST_HEADER = /料金|価格|金額/;
 const CHINESE_COST_HEADER = /[价费额]/;
 
-/** `symbol` is a normalised symbol or code. Returns undefined if it is unknown. */
+/** `symbol` is a normalised symbol, code or name. Returns undefined if it is unknown. */
 export const getSymbolCurrencies = (
   symbol: string,
 ): CurrencyCandidates | undefined =>
@@ -73,13 +77,14 @@ export const narrowCurrencies = (
   return sharedCodes.length > 0 ? sharedCodes : primary;
 };
 
-/** Reads a currency column's cell. Any three letters are a code, as in the schema. */
+/** Reads a currency column's cell. Three unknown letters are a code, as in the schema. */
 export const parseCurrencyCell = (
   cell: string,
-): CurrencyCandidates | undefined =>
-  /^[a-z]{3}$/i.test(cell)
-    ? [cell.toUpperCase()]
-    : getSymbolCurrencies(normalizeText(cell));
+): CurrencyCandidates | undefined => {
+  const code = CODE_WITH_REMARK.exec(cell)?.[1];
+  const currencies = getSymbolCurrencies(normalizeText(code ?? cell));
+  return currencies ?? (code ? [code.toUpperCase()] : undefined);
+};
 
 /** Finds the currency in a header such as "Price (EUR)" or "costUSD". */
 export const findHeaderCurrencies = (header: string): CurrencyCandidates =>

@@ -17,6 +17,8 @@ const SPREADSHEET_EPOCH = '1899-12-30';
 const DELIMITER_OR_HOSTNAME = /[;|\t@]|[a-z]\.[a-z]{2}|\.[a-z]{2,}$/;
 const TIME_OR_REMARK =
   /\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)?(?:[a-z ]*[+-]\d\d?(?::?\d\d)?)?|\(.*\)/g;
+// As in "24.3.2027 12.30" and "24/03/2027 à 12h30".
+const YEAR_AND_COLONLESS_TIME = /(\d{4})[a-z, ]* \d\d?[.h]\d\d(?:\.\d\d)?$/;
 const THREE_NUMBERS = /\d[-–/. ]+\d\d?[-–/. ]+\d|\d{4} ?[年년]/;
 const COMPACT_DATE = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:t?\d{6}z?)?$/;
 const SERIAL_DATE = /^\d{5}(?:[.,]\d+)?$/;
@@ -59,8 +61,10 @@ const parseNamedMonth = (
   text: string,
   [first, second]: string[],
 ): DateCandidates => {
-  const month = findMonth(text);
-  const [year, day] = first.length === 4 ? [first, second] : [second, first];
+  const isYearFirst = first.length === 4;
+  const [year, day] = isYearFirst ? [first, second] : [second, first];
+  // A number after "March 2027" is not its day.
+  const month = findMonth(isYearFirst ? text.slice(text.indexOf(year)) : text);
   return month ? createUnambiguous(createDate(year, String(month), day)) : {};
 };
 
@@ -69,7 +73,10 @@ const parseWrittenDate = (cell: string): DateCandidates => {
   if (cell.length > MAX_CELL_LENGTH) {
     return {};
   }
-  const text = normalizeText(cell).replace(TIME_OR_REMARK, '').trim();
+  const text = normalizeText(cell)
+    .replace(TIME_OR_REMARK, '')
+    .replace(YEAR_AND_COLONLESS_TIME, '$1')
+    .trim();
   const numbers = text.match(/\d+/g);
   if (!numbers || DELIMITER_OR_HOSTNAME.test(text)) {
     return {};

@@ -3,11 +3,17 @@ import memoize from 'lodash/memoize';
 import type { IsoDate } from '../../../types/domain';
 import type { CsvImportOptions, DateOrder } from '../../../types/import';
 import { addYears, toIsoDate } from '../../../utils/isoDate';
-import { resolveColumn } from './columnFormat';
+import { narrowFormats, resolveColumn } from './columnFormat';
 import type { SourceColumn, ValuesOrQuestion } from './columnFormat';
 import { parseDateCell } from './dateCell';
 
 const TWO_DIGIT_PARTS = /(?:^|[^\d:])\d\d[-/.]\d\d?[-/.]\d\d?(?!\d)/;
+// As in "Expiry (DD/MM/YYYY)".
+const HEADER_FORMATS: Record<DateOrder, RegExp> = {
+  dayFirst: /dd.mm.yy/i,
+  monthFirst: /mm.dd.yy/i,
+  yearFirst: /yy.mm.dd/i,
+};
 // A registration lasts at most ten years.
 const MAX_YEARS_AHEAD = 10;
 const MAX_YEARS_EXPIRED = 2;
@@ -43,11 +49,15 @@ export const readDateColumn = (
   possibleOrders: DateOrder[],
   { dateOrder }: CsvImportOptions,
 ): ValuesOrQuestion<IsoDate | undefined> => {
-  const chosenOrder = dateOrder?.[index];
+  // Domains bought together share their dates.
+  const candidates = cells.map(memoize(parseDateCell));
+  const orders = narrowFormats(candidates, possibleOrders);
+  const chosenOrder =
+    dateOrder?.[index] ??
+    orders.find(order => HEADER_FORMATS[order].test(label));
   return resolveColumn(
-    // Domains bought together share their dates.
-    cells.map(memoize(parseDateCell)),
-    chosenOrder ? [chosenOrder] : possibleOrders,
+    candidates,
+    chosenOrder ? [chosenOrder] : orders,
     (rowIndex, alternatives) => ({
       text: `Which date is ${cells[rowIndex]} in “${label}”?`,
       answers: alternatives.map(({ format, value }) => ({
