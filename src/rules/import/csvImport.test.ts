@@ -98,6 +98,11 @@ it.each([
   'Domain name    Expiry date\nexample.com    2027-03-04',
   'Domain, Expiry\nexample.com, Mar 4, 2027',
   '\ufeffDomain;Expires\r\nEXAMPLE.COM;2027-03-04\r\n',
+  'example.com (expires 4 Mar 2027)',
+  'example.com 4 Mar 27 $12',
+  'Domain       Expires     Deleted on\nexample.com  2027-03-04  2027-05-04',
+  'SLD,TLD,Expiration date\nexample,com,2027-03-04',
+  'Name,Extension,Expires\nexample,.com,2027-03-04\nTotal,1,',
   'sep=;\nexample.com;2027-03-04',
   'Domain,Expiry\n="example.com",="2027-03-04",',
 ])('reads one record from %j', text => {
@@ -111,6 +116,52 @@ it('lists a pasted line that holds two records as invalid', () => {
   const text =
     'a.example 2027-03-04\nb.example 2027-03-05 c.example 2028-03-06';
   expect(parseText(text).invalid).toMatchObject([{ name: 'b.example' }]);
+});
+
+it.each(['March 2027 $12', 'March 4 $27', '4 March - 15 EUR'])(
+  'does not complete the pasted date %j with the price',
+  text => {
+    const { invalid } = parseText(`a.example 2027-03-04\nb.example ${text}`);
+    expect(invalid).toMatchObject([{ name: 'b.example' }]);
+  },
+);
+
+it('asks for the expiry date if no pasted line has a whole date', () => {
+  expect(parseText('a.example 4 March')).toMatchObject({
+    kind: 'missingColumn',
+    field: 'expiryDate',
+  });
+});
+
+it.each([
+  ['Auto-renew', 'DEFAULT'],
+  ['Cost', 'TBD'],
+  ['Cost', ' $ -   '],
+  ['Registration date', 'None'],
+  ['Registration date', '1970-01-01'],
+  ['Registration date', '0001-01-01T00:00:00Z'],
+])('reads %s %j as empty', (header, cell) => {
+  const { providedFields } = parseText(
+    `Domain,Expiry,${header}\na.example,2027-03-04,${cell}`,
+  );
+  expect(providedFields).toEqual([['name', 'expiryDate']]);
+});
+
+it.each(['NOTPRESENT', "Won't renew", 'None'])(
+  'reads the switch %j as off',
+  cell => {
+    const { valid } = parseText(
+      `Domain,Expiry,Plan to renew\na.example,2027-03-04,${cell}`,
+    );
+    expect(valid).toMatchObject([{ willRenew: false }]);
+  },
+);
+
+it('reads the rows under a repeated header', () => {
+  const { valid } = parseText(
+    'Domain,Expiry\na.example,2027-03-04\nDomain,Expiry\nb.example,2027-03-05',
+  );
+  expect(valid).toHaveLength(2);
 });
 
 it('reads pasted lines that use different separators', () => {
@@ -139,6 +190,7 @@ it.each([
   ['b.example', 'Row 4 has no expiry date'],
   [',2027-03-04', 'Row 4 has no domain name'],
   ['my site.example,2027-03-04', 'Row 4 has an invalid domain name'],
+  ['b.example/.net,2027-03-04', 'Row 4 has more than one domain name'],
   ['A.example,2028-03-04', 'Row 4 has the same domain name as row 2'],
   ['b.example,2027-03-04,1,0,on,', 'Row 4 has more cells than the header'],
 ])('lists %j as invalid with its row number', (line, reason) => {
@@ -151,6 +203,7 @@ it.each([
 
 it.each([
   ['a, b', ['a', 'b']],
+  ["['a', 'b']", ['a', 'b']],
   ['a, b;c', ['a, b', 'c']],
   ['a\\;b', ['a;b']],
 ])('splits the tags %j', (cell, tags) => {
@@ -221,6 +274,16 @@ it.each([
     'a legacy code page',
     'b\ufffdcher.example,2027-03-04',
     'save it as CSV UTF-8',
+  ],
+  [
+    'a second table below the first',
+    'Domain,Expiry,Updated\na.example,2027-03-04,2026-03-04\nDomain,Updated,Expiry\nb.example,2026-03-05,2027-03-05',
+    'A second table starts in row 3',
+  ],
+  [
+    'a second table beside the first',
+    'Domain,Expiry,,Domain,Expiry\na.example,2027-03-04,,b.example,2027-03-05',
+    'A second table starts in column 4',
   ],
   ['a JSON backup', '{"formatVersion":1}', 'Import JSON'],
   ['empty text', '\n', 'No domains found'],

@@ -5,12 +5,7 @@ import type {
   CsvTable,
   RefusedImport,
 } from '../../../types/import';
-import {
-  BYTE_ORDER_MARK,
-  FIELDS,
-  isExportHeader,
-  unescapeFormula,
-} from '../../export/csvFormat';
+import { BYTE_ORDER_MARK, isExportHeader } from '../../export/csvFormat';
 import { MAX_DOMAIN_COUNT, MAX_FILE_BYTE_COUNT } from '../../limits';
 import { formatExcerpt } from '../formatExcerpt';
 import {
@@ -20,13 +15,15 @@ import {
   hasDecodingErrors,
   refuseAsUnrecognised,
 } from '../refusals';
+import { cleanCell, createRowCleaner, joinSplitNames } from './cleanCells';
 import { detectDialect, PASTED_LINE_DELIMITER } from './detectDialect';
-import { joinSplitDates, splitPastedLine } from './pastedLine';
+import { splitPastedLine } from './pastedLine';
 import { findHeaderRow, hasNameAndDate, isRecordRow } from './rowKinds';
+import { checkAdjacentTables, checkStackedTables } from './secondTable';
 import { splitRows } from './splitRows';
 
 const DISPLAYED_SAMPLE_COUNT = 3;
-const NOTES_INDEX = FIELDS.indexOf('notes');
+const MAX_ALIGNED_COLUMN_COUNT = 30;
 
 // ZIP (xlsx, ods, Numbers), PDF, RTF, and HTML or XML saved with an .xls extension.
 const DOCUMENT_SIGNATURES = [
@@ -41,10 +38,7 @@ const DOCUMENT_SIGNATURES = [
 const JSON_START = /^(?:\[\s*)?\{\s*"/;
 const PADDED_QUOTE = /[,;\t] +"/;
 const QUOTED_TEXT_OR_PADDING = /("[^"]*")|(^|[,;\t]) +(?=")/gm;
-const PLACEHOLDER =
-  /^(?:[-–—?]+|#?n\/a|na|null|unknown|\[object object\]|0000-00-00.*)$/i;
-// Exporters write ="text" to stop a spreadsheet from converting the value.
-const TEXT_FORMULA = /^="(.*)"$/;
+const COLUMN_GAP = /\s{2,}|\t/;
 
 const NO_ROWS_REFUSAL = refuseAsUnrecognised(
   'No domains found. Each row needs a domain name and an expiry date.',
@@ -71,17 +65,6 @@ const checkFileType = (text: string): RefusedImport | null => {
 /** Papa Parse recognises a quoted cell only if the quote directly follows the delimiter. */
 const removeQuotePadding = (text: string): string =>
   PADDED_QUOTE.test(text) ? text.replace(QUOTED_TEXT_OR_PADDING, '$1$2') : text;
-
-const cleanCell = (cell: string): string => {
-  const text = cell.trim();
-  return PLACEHOLDER.test(text)
-    ? ''
-    : unescapeFormula(text.replace(TEXT_FORMULA, '$1'));
-};
-
-/** In Dotkeep's export, "N/A" and the spaces around a note are the user's own text. */
-const cleanExportCell = (cell: string, index: number): string =>
-  unescapeFormula(index === NOTES_INDEX ? cell : cell.trim());
 
 /** The first `count` non-empty cells of a column. */
 export const getColumnSamples = (
@@ -117,32 +100,46 @@ const describeColumns = (
 const createTable = (allRows: CsvRow[]): CsvTable | RefusedImport => {
   const headerRow = findHeaderRow(allRows);
   const header = headerRow?.cells.map(cleanCell) ?? null;
-  const clean =
-    headerRow && isExportHeader(headerRow.cells) ? cleanExportCell : cleanCell;
-  const isRecord = ({ rowNumber, cells }: CsvRow): boolean => {
-    if (header?.every((label, index) => label === cells[index])) {
-      return false;
-    }
-    // Sorting a sheet can move records above its header.
-    const isAboveHeader = headerRow && rowNumber < headerRow.rowNumber;
-    return isAboveHeader ? hasNameAndDate(cells) : isRecordRow(cells);
-  };
-  const rows = allRows
-    .map(({ rowNumber, cells }) => ({
-      rowNumber,
-      cells: (cells.length > (header?.length ?? 0)
-        ? joinSplitDates(cells)
-        : cells
-      ).map(clean),
-    }))
-    .filter(isRecord);
+  const cleanRow = createRowCleaner(headerRow?.cells ?? []);
+  const isHeader = ({ cells }: CsvRow) =>
+    header?.every((label, index) => label === cells[index]);
+  // Sorting a sheet can move records above its header.
+  const isRecord = ({ rowNumber, cells }: CsvRow): boolean =>
+    headerRow && rowNumber < headerRow.rowNumber
+      ? hasNameAndDate(cells)
+      : isRecordRow(cells);
+  const bodyRows = allRows
+    .map(({ rowNumber, cells }) => ({ rowNumber, cells: cleanRow(cells) }))
+    .filter(row => !isHeader(row));
+  const rows = joinSplitNames(header ?? [], bodyRows).filter(isRecord);
 
   if (rows.length === 0) {
     return NO_ROWS_REFUSAL;
   }
-  return rows.length > MAX_DOMAIN_COUNT
-    ? DOMAIN_COUNT_REFUSAL
-    : { kind: 'table', header, rows, columns: describeColumns(header, rows) };
+  if (rows.length > MAX_DOMAIN_COUNT) {
+    return DOMAIN_COUNT_REFUSAL;
+  }
+  const refusal =
+    checkStackedTables(allRows) ?? checkAdjacentTables(header ?? [], rows);
+  const columns = describeColumns(header, rows);
+  return refusal ?? { kind: 'table', header, rows, columns };
+};
+
+/** Reads `lines` as a table aligned with spaces if they form one, and otherwise as prose. */
+const splitPastedLines = (lines: CsvRow[]): CsvRow[] => {
+  const splitLines = (splitLine: (line: string) => string[]): CsvRow[] =>
+    lines.map(({ rowNumber, cells }) => ({
+      rowNumber,
+      cells: splitLine(cells[0]),
+    }));
+  const rows = splitLines(line =>
+    line.trim().split(COLUMN_GAP, MAX_ALIGNED_COLUMN_COUNT),
+  );
+  const header = rows[0]?.cells ?? [];
+  const isAligned =
+    findHeaderRow(rows.slice(0, 1)) &&
+    rows.every(({ cells }) => cells.length === header.length);
+  return isAligned ? rows : splitLines(splitPastedLine);
 };
 
 /** The first half of `parseCsvImport`; its result does not depend on any option. */
@@ -164,8 +161,6 @@ export const parseCsvTable = (fileText: string): CsvTable | RefusedImport => {
     return rows;
   }
   return createTable(
-    dialect.delimiter === PASTED_LINE_DELIMITER
-      ? rows.map(row => ({ ...row, cells: splitPastedLine(row.cells[0]) }))
-      : rows,
+    dialect.delimiter === PASTED_LINE_DELIMITER ? splitPastedLines(rows) : rows,
   );
 };

@@ -1,6 +1,9 @@
 import { parseCsvTable } from './csvTable';
 import { detectColumns } from './detectColumns';
 
+const detectMapping = (...lines) =>
+  detectColumns(parseCsvTable(lines.join('\n')));
+
 it.each([
   [
     'snake-case API fields',
@@ -112,5 +115,110 @@ it.each([
   ],
   ['a bare number and no header', 'a.example,46450', { name: 0 }],
 ])('maps a table with %s', (_, text, expected) => {
-  expect(detectColumns(parseCsvTable(text))).toEqual(expected);
+  expect(detectMapping(text)).toEqual(expected);
+});
+
+it.each([
+  ['registry_ends_at', 'authinfo_expires_at'],
+  ['RegistrationExpirationDate', 'ExpirationDate'],
+  ['Renewal date', 'Card expiry'],
+  ['Domain renewal', 'Host expiry'],
+  ['Expiry date', 'VPS expiry'],
+  ['New expiry', 'Old expiry'],
+  ['Next renewal', 'Renewal date'],
+  ['Valid thru', 'Auto-renew date'],
+  ['Exp', 'Drop date'],
+  ['域名到期时间', '证书到期'],
+])(
+  'reads the expiry date from "%s" and not from "%s"',
+  (header, otherHeader) => {
+    const mapping = detectMapping(
+      `Domain,${otherHeader},${header}`,
+      'a.example,2028-05-18,2027-03-04',
+    );
+    expect(mapping.expiryDate).toBe(2);
+  },
+);
+
+it.each(['Date added', 'Inserted', 'Sold date', 'Purchase date'])(
+  'does not fall back on "%s" for the expiry date',
+  header => {
+    const mapping = detectMapping(
+      `Domain,Created,${header}`,
+      'a.example,2020-03-04,2024-03-04',
+    );
+    expect(mapping).toEqual({ name: 0, registrationDate: 1 });
+  },
+);
+
+it.each([
+  'Renewal',
+  'Annual renewal (USD)',
+  '$/yr',
+  'Cost to renew',
+  'Price per year',
+])('prefers "%s" to a bare "Cost"', header => {
+  const mapping = detectMapping(
+    `Domain,Expiry,Cost,${header}`,
+    'a.example,2027-03-04,500.00,12.99',
+  );
+  expect(mapping.renewalCost).toBe(3);
+});
+
+it.each([
+  ['Price,Min offer', '2495,500'],
+  ['List price', '2495'],
+  ['ICANN fee', '0.18'],
+  ['Cost centre', '4410'],
+  ['renewal_price_cents', '1299'],
+  ['Renewal', '2027'],
+  ['Public WHOIS', 'Yes'],
+  ['Manual renewal', 'Yes'],
+  ['Renewal link', 'https://a.example/renew'],
+])('leaves "%s" holding "%s" unmapped', (header, cells) => {
+  const mapping = detectMapping(
+    `Domain,Expiry,${header}`,
+    `a.example,2027-03-04,${cells}`,
+  );
+  expect(mapping).toEqual({ name: 0, expiryDate: 1 });
+});
+
+it.each(['Registration date', 'Auto-renew', 'Privacy'])(
+  'leaves "%s" unmapped if none of its cells can be read',
+  header => {
+    const mapping = detectMapping(
+      `Domain,Expiry,${header}`,
+      'a.example,2027-03-04,2015',
+      'b.example,2027-03-04,2016',
+    );
+    expect(mapping).toEqual({ name: 0, expiryDate: 1 });
+  },
+);
+
+it('does not read dates under "Registered at" as a registrar', () => {
+  const mapping = detectMapping(
+    'Domain,Expiry,Creation date,Registered at',
+    'a.example,2027-03-04,2020-03-04,2020-03-04',
+  );
+  expect(mapping).toEqual({ name: 0, expiryDate: 1, registrationDate: 2 });
+});
+
+it('ignores "Domain" before the header of a text field', () => {
+  const mapping = detectMapping(
+    'Website,Expiry,Domain provider,Domain tags',
+    'a.example,2027-03-04,Gandi,shop',
+  );
+  expect(mapping).toEqual({ name: 0, expiryDate: 1, registrar: 2, tags: 3 });
+});
+
+it.each([
+  ['Price,Price currency,Renewal price,Renewal currency', '900,USD,12,EUR', 5],
+  ['Price,Currency,Renewal price,Currency', '900,USD,12,EUR', 5],
+  ['Currency,Price,Renewal currency,Renewal price', 'USD,900,EUR,12', 4],
+])('finds the currency of the renewal in "%s"', (header, cells, expected) => {
+  const mapping = detectMapping(
+    `Domain,Expiry,${header}`,
+    `a.example,2027-03-04,${cells}`,
+  );
+  expect(mapping.currency).toBe(expected);
 });

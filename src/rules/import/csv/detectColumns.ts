@@ -5,12 +5,13 @@ import type {
   CsvTable,
   ImportField,
 } from '../../../types/import';
-import { isCost } from './costCell';
+import { isCost, isFormattedCost } from './costCell';
 import { getColumnSamples } from './csvTable';
 import { parseCurrencyCell } from './currencySymbols';
 import { getAnyDate, isWrittenDate, parseDateCell } from './dateCell';
 import { HEADER_TERMS } from './headerSynonyms';
 import { getHeaderKey, isExcludedHeader, matchHeader } from './matchHeader';
+import type { HeaderMatch } from './matchHeader';
 import { isHostname, parseBooleanCell, parseCategoryCell } from './textCells';
 
 interface Column {
@@ -24,6 +25,12 @@ type CellPredicate = (cell: string) => boolean;
 
 const SAMPLE_COUNT = 50;
 const NAME_SERVER = /^d?ns[\d-]*\.[^.]+\.|\.ns\./i;
+const RECURRING_HEADER =
+  /renew|annual|yearly|peryear|verlanger|renouvel|renova|rinnovo/;
+// As in "Renewal", "Annual renewal (USD)" and "$/yr".
+const BARE_RECURRING_HEADER =
+  /^(?:renew(?:al)?|annual|year(?:ly)?|yr|per|est|verlangerung|renouvellement)+(?:[a-z]{3})?$/;
+const MARKETPLACE_HEADER = /offer|floor/;
 
 const isDate: CellPredicate = cell =>
   getAnyDate(parseDateCell(cell)) !== undefined;
@@ -44,6 +51,9 @@ const CELL_PREDICATES: Partial<Record<ImportField, CellPredicate>> = {
 
 const hasMajority = ({ samples }: Column, predicate: CellPredicate): boolean =>
   samples.filter(predicate).length * 2 >= Math.max(samples.length, 1);
+
+const isUnreadable = ({ samples }: Column, predicate: CellPredicate): boolean =>
+  samples.length > 1 && !samples.some(predicate);
 
 const hasFieldType = (
   column: Column,
@@ -68,6 +78,29 @@ const lacksValues = (
     ? rows.some(({ cells }) => !cells[index])
     : samples.length === 0;
 
+/** Whether to map a column that lacks the field's type, so that its cells are reported. */
+const isHeaderSufficient = (
+  column: Column,
+  field: ImportField,
+  { kind }: HeaderMatch,
+): boolean => {
+  switch (field) {
+    case 'expiryDate':
+      return kind !== 'hint';
+    case 'registrar':
+      // "Registered at" can also be a date.
+      return kind === 'exact' && !hasMajority(column, isWrittenDate);
+    // These would invalidate every row over a value that the user can do without.
+    case 'registrationDate':
+      return kind === 'exact' && !isUnreadable(column, isDate);
+    case 'autoRenew':
+    case 'whoisPrivacy':
+      return kind === 'exact' && !isUnreadable(column, isBoolean);
+    default:
+      return kind === 'exact';
+  }
+};
+
 const findByHeader = (
   columns: Column[],
   field: ImportField,
@@ -79,12 +112,8 @@ const findByHeader = (
       return [];
     }
     const hasType = hasFieldType(column, field, table);
-    // Unreadable cells under a clear header are reported, not replaced by another column.
-    const isHeaderClear =
-      match.kind === 'exact' ||
-      (match.kind === 'partial' && field === 'expiryDate');
-    return hasType || isHeaderClear
-      ? [{ column, hasType, rank: match.rank }]
+    return hasType || isHeaderSufficient(column, field, match)
+      ? [{ column, hasType, ...match }]
       : [];
   });
   const isRequired = field === 'name' || field === 'expiryDate';
@@ -94,8 +123,48 @@ const findByHeader = (
     ({ rank }) => rank,
     // A timestamp's day in UTC can differ from the written day.
     ({ column }) => !hasMajority(column, isWrittenDate),
+    // A leading word can name something else, as in "VPS expiry".
+    ({ offset }) => offset,
     ({ column }) => column.headerKey.length,
   ])[0]?.column;
+};
+
+const isBareRecurringCost = (column: Column): boolean =>
+  BARE_RECURRING_HEADER.test(column.headerKey) &&
+  hasMajority(column, cell => isFormattedCost(cell) && !isDate(cell));
+
+/** Prefers a recurring amount: a bare "Cost" or "Price" can be a purchase or sale price. */
+const findCostColumn = (
+  columns: Column[],
+  table: CsvTable,
+): Column | undefined => {
+  const recurringColumns = columns.filter(({ headerKey }) =>
+    RECURRING_HEADER.test(headerKey),
+  );
+  const isMarketplace = columns.some(({ headerKey }) =>
+    MARKETPLACE_HEADER.test(headerKey),
+  );
+  const fallbackColumns = columns.filter(
+    ({ headerKey }) => !(isMarketplace && headerKey.includes('price')),
+  );
+  return (
+    findByHeader(recurringColumns, 'renewalCost', table) ??
+    columns.find(isBareRecurringCost) ??
+    findByHeader(fallbackColumns, 'renewalCost', table)
+  );
+};
+
+/** Where each amount has its own currency column, the cost's directly follows it. */
+const findCurrencyColumn = (
+  columns: Column[],
+  costIndex: number | undefined,
+  table: CsvTable,
+): Column | undefined => {
+  const nextColumns = columns.filter(({ index }) => index - 1 === costIndex);
+  return (
+    findByHeader(nextColumns, 'currency', table) ??
+    findByHeader(columns, 'currency', table)
+  );
 };
 
 const getMedianDate = ({ samples }: Column): string | undefined => {
@@ -113,7 +182,11 @@ const findByContent = (
   if (field === 'expiryDate') {
     // A domain's other dates precede its expiry.
     return maxBy(
-      candidates.filter(column => hasMajority(column, isWrittenDate)),
+      candidates.filter(
+        column =>
+          hasMajority(column, isWrittenDate) &&
+          !matchHeader(column.headerKey, 'registrationDate'),
+      ),
       getMedianDate,
     );
   }
@@ -141,8 +214,19 @@ export const detectColumns = (table: CsvTable): ColumnMapping => {
     }
   };
 
+  const findColumn = (field: ImportField): Column | undefined => {
+    switch (field) {
+      case 'renewalCost':
+        return findCostColumn(unmappedColumns, table);
+      case 'currency':
+        return findCurrencyColumn(unmappedColumns, mapping.renewalCost, table);
+      default:
+        return findByHeader(unmappedColumns, field, table);
+    }
+  };
+
   for (const field of Object.keys(HEADER_TERMS) as ImportField[]) {
-    mapColumn(field, findByHeader(unmappedColumns, field, table));
+    mapColumn(field, findColumn(field));
   }
   for (const field of ['name', 'expiryDate'] as const) {
     if (mapping[field] === undefined) {

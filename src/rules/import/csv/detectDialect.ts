@@ -30,6 +30,8 @@ const parseSample = (sample: string, dialect: Dialect): CsvRow[] =>
         : joinSplitDates(cells.slice(0, MAX_COLUMN_COUNT)),
   }));
 
+const hasName = (cells: string[]): boolean => cells.some(isHostname);
+
 const countRows = (
   rows: CsvRow[],
   predicate: (cells: string[]) => boolean,
@@ -49,7 +51,7 @@ export const detectDialect = (text: string): Dialect => {
     })),
     [
       ({ rows }) => -countRows(rows, hasNameAndDate),
-      ({ rows }) => -countRows(rows, cells => cells.some(isHostname)),
+      ({ rows }) => -countRows(rows, hasName),
       ({ rows }) => -sumBy(rows, ({ cells }) => cells.length),
     ],
   );
@@ -59,9 +61,10 @@ export const detectDialect = (text: string): Dialect => {
     newline,
     fastMode: true,
   };
+  const lines = parseSample(sample, lineDialect);
   const isPastedList =
     !findHeaderRow(best.rows) &&
-    countRows(parseSample(sample, lineDialect), hasNameAndDate) >
-      countRows(best.rows, hasNameAndDate);
+    (countRows(lines, hasNameAndDate) > countRows(best.rows, hasNameAndDate) ||
+      (countRows(lines, hasName) > 0 && countRows(best.rows, hasName) === 0));
   return isPastedList ? lineDialect : { delimiter: best.delimiter, newline };
 };

@@ -16,9 +16,9 @@ export const HEADER_TERMS: Record<ImportField, HeaderTerms> = {
     synonyms: `domainutf8 domainunicode domainname fqdn domain domains nomdedomaine domaine
       domäne dominio domeinnaam domein domena domene domæne domän verkkotunnus alanadı
       доменноеимя домен ドメイン名 ドメイン 域名 網域 도메인`,
-    hints: 'name website site url nom naam',
+    hints: 'name website site url nom naam sld',
     exclusions: `server serveur servidor dns mail registrar provider forward redirect tld
-      extension contact сервер регистратор サーバ 服务器`,
+      extension contact domainhost сервер регистратор サーバ 服务器`,
   },
   renewalCost: {
     synonyms: `renewalfeefeecurrency renewalcost renewalprice renewalfee renewprice renewcost
@@ -29,21 +29,24 @@ export const HEADER_TERMS: Record<ImportField, HeaderTerms> = {
       сумма 金額 金额`,
     exclusions: `purchase paid bought initial acquisition registration transfer privacy misc
       redemption restore asking sale sell sold buy binprice floor reserve offer valuation
-      feed month hosting ssl kauf achat compra vent`,
+      listprice listing market target lease minprice minimum regprice regfee first setup
+      icann centre center cents micros days feed month hosting ssl kauf achat compra vent`,
   },
   expiryDate: {
-    synonyms: `expirydate expirationdate expiredate expir expdate validuntil validto paiduntil
-      paidtill registereduntil registryendsat ablauf läuftab gültigbis laufzeitende
+    synonyms: `domainexpir registrationexpir registryexpir registryendsat newexpir expir
+      expirydate expirationdate expiredate expdate validuntil validto validtill validthru
+      validthrough paiduntil paidtill registereduntil ablauf läuftab gültigbis laufzeitende
       registriertbis bezahltbis laufzeitbis válidohasta válidoaté valablejusqu geldigtot
       échéance datedefin vencimiento vencimento caduc validade scadenza verval verloop
       wygaś wygasa ważnado ważności utgång utløp udløb bitiş окончани истечени истека
       оплачендо действуетдо закінчення 有効期限 更新期限 期限 満了 到期 过期 만료`,
-    hints: `renewaldate nextrenewal exdate enddate renew duedate due nextbilling nextpayment
-      ends until verlängerung fällig vertragsende renouvellement renovación renovação vence
-      rinnovo verleng продлени срок`,
-    exclusions: `ssl tls certificat hosting privacy protection grace redemption notice remind
-      days status last previous updated modified changed checked transfer ownership
-      renewed geändert aktualisiert`,
+    hints: `nextrenewal renewaldate exdate exp enddate endtime renew duedate due nextbilling
+      nextpayment ends until verlängerung fällig vertragsende renouvellement renovación
+      renovação vence rinnovo verleng продлени срок`,
+    exclusions: `ssl tls cert zertifikat сертификат 证书 証明書 host server mail card auth privacy
+      protection grace redemption drop delet notice remind days status last previous old
+      updated modified changed checked transfer ownership renewed added inserted export
+      listed listing sale paiddate geändert aktualisiert`,
   },
   registrationDate: {
     synonyms: `registrationdate registeredon dateregistered registrycreatedat
@@ -52,11 +55,11 @@ export const HEADER_TERMS: Record<ImportField, HeaderTerms> = {
       creación criação criado creazione alta rejestracj utworz kayıt регистрац создан реєстрац
       登録 取得 注册 註冊 등록`,
     exclusions:
-      'updated price cost fee zip postal phone fax registrant createdby id',
+      'updated price cost fee zip postal phone fax registrant createdby id expir',
   },
   currency: {
-    synonyms: `currency currencycode währung devise moneda moeda valuta waluta parabirimi
-      валюта 通貨 币种 货币 통화`,
+    synonyms: `renewalcurrency currency currencycode währung devise moneda moeda valuta
+      waluta parabirimi валюта 通貨 币种 货币 통화`,
     exclusions: 'sale offer purchase',
   },
   willRenew: { synonyms: 'plantorenew willrenew' },
@@ -67,19 +70,20 @@ export const HEADER_TERMS: Record<ImportField, HeaderTerms> = {
       автопродление 自動更新 自动续费 자동연장`,
     hints: `renewalstatus renewalmode renewaltype renewoption auto otomatik авто renewal
       verlängerung renouvellement 续费`,
-    exclusions:
-      'privacy whois ssl years period term price cost fee decision remind',
+    exclusions: `privacy whois ssl years period term price cost fee decision remind
+      manualrenew disable donot cancel`,
   },
   whoisPrivacy: {
     synonyms: `whoisprivacy privacy privacyprotection whoisguard whoisprotection idprotect
       privacidad privacidade confidentialité 隐私保护 情報公開代行`,
     hints: 'private whois datenschutz privatsphäre скрыт',
-    exclusions: 'count price cost fee lock verif renew',
+    exclusions: `count price cost fee lock verif renew
+      publicwhois whoispublic expose publish disclose disable`,
   },
   category: { synonyms: '', hints: 'categor kategor категория カテゴリ 分类' },
   registrar: {
-    synonyms: `registrar registrarname domainregistrar currentregistrar sponsoringregistrar
-      registeredwith registeredat provider vendor anbieter registrierungsstelle registraire
+    synonyms: `registrar registrarname currentregistrar sponsoringregistrar whereregistered
+      domainhost registeredwith registeredat provider vendor anbieter registrierungsstelle registraire
       bureaudenregistrement fournisseur registrador proveedor provedor rejestrator
       регистратор реєстратор レジストラ 注册商 註冊商 등록기관`,
   },
@@ -88,7 +92,7 @@ export const HEADER_TERMS: Record<ImportField, HeaderTerms> = {
       タグ 标签 태그`,
   },
   notes: {
-    synonyms: `notes note domainnote domainnotes comments comment remarks memo notizen notiz
+    synonyms: `notes note notescomments comments comment remarks memo notizen notiz
       bemerkung bemerkungen kommentar remarques commentaire commentaires notas nota
       comentarios observaciones observações notities opmerkingen notatki uwagi
       заметки примечание комментарий メモ 備考 备注 메모`,

@@ -3,14 +3,17 @@ import type { ImportField } from '../../../types/import';
 import { HEADER_TERMS } from './headerSynonyms';
 import { splitWords } from './normalizeText';
 
-interface HeaderMatch {
+export interface HeaderMatch {
   /** The header equals a synonym, contains one, or contains only a hint. */
   kind: 'exact' | 'partial' | 'hint';
   /** The index of the matching term; lower is better. */
   rank: number;
+  /** The index of that term in the header key. */
+  offset: number;
 }
 
 const MAX_HEADER_LENGTH = 100;
+const DOMAIN_PREFIX = /^domain/;
 
 const TERMS = mapValues(
   HEADER_TERMS,
@@ -37,8 +40,15 @@ export const matchHeader = (
   if (rank === -1 || isExcludedHeader(key, field)) {
     return null;
   }
-  if (synonyms.includes(key)) {
-    return { kind: 'exact', rank };
+  const offset = key.indexOf(synonymsAndHints[rank]);
+  if (
+    synonyms.includes(key) ||
+    synonyms.includes(key.replace(DOMAIN_PREFIX, ''))
+  ) {
+    return { kind: 'exact', rank, offset };
   }
-  return { kind: rank < synonyms.length ? 'partial' : 'hint', rank };
+  return { kind: rank < synonyms.length ? 'partial' : 'hint', rank, offset };
 };
+
+export const isNameHeader = (header: string): boolean =>
+  TERMS.name.synonyms.includes(getHeaderKey(header));

@@ -4,7 +4,10 @@ import { isHostname } from './textCells';
 
 const MAX_WORD_COUNT = 30;
 const LIST_MARKER = /^(?:[-*•]|\d+[.)])\s+/;
-const WORD_SEPARATOR = /:?[\s,;|"]+/;
+const WORD_SEPARATOR = /:?[\s,;|"()[\]=]+/;
+// The number in "$12", "12 EUR" or "2 years" would be read as a day or a year.
+const QUANTITY =
+  /[$€£¥] ?\d[\d.]*|[ (]\d{1,3}(?:[.,]\d\d)? ?(?:[$€£¥]|(?:usd|eur|gbp|years?|days?)\b)(?! ?\d)/gi;
 const MONTH_AND_DAY = /^\s*[a-z]{3,9}\.? \d\d?(?:st|nd|rd|th)?$/i;
 const LEADING_YEAR = /^ ?\d{4}(?:\s|$)/;
 
@@ -28,6 +31,7 @@ export const splitPastedLine = (line: string): string[] => {
   const words = line
     .trim()
     .replace(LIST_MARKER, '')
+    .replace(QUANTITY, ' ')
     .split(WORD_SEPARATOR, MAX_WORD_COUNT)
     .filter(Boolean);
   const isNameLast = words.findIndex(isHostname) === words.length - 1;

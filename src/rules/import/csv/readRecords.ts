@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import type {
   ColumnMapping,
   CsvImportOptions,
@@ -16,12 +17,23 @@ import type { SourceColumn, ValuesOrQuestion } from './columnFormat';
 import { readCostColumns } from './costColumns';
 import { parseCurrencyCell } from './currencySymbols';
 import { getPossibleDateOrders, readDateColumn } from './dateColumn';
-import { parseBooleanCell, parseCategoryCell } from './textCells';
+import {
+  parseBooleanCell,
+  parseCategoryCell,
+  hasSeveralNames,
+} from './textCells';
 
 const UNMAPPED_INDEX = -1;
+const ARRAY_LITERAL = /^\[(?:['"].*)?\]$/;
+// Checked after parsing, because these are values in a switch, a tag or a note.
+const NO_VALUE_WORD = /^(?:none|default|included|not set|tb[acd]|na[nt])$/i;
 
-const splitForeignTags = (cell: string): string[] =>
-  cell.includes(';') ? splitTags(cell) : cell.split(/[,|\n]+/);
+const splitForeignTags = (cell: string): string[] => {
+  if (ARRAY_LITERAL.test(cell)) {
+    return cell.replace(/[[\]'"]/g, '').split(',');
+  }
+  return cell.includes(';') ? splitTags(cell) : cell.split(/[,|\n]+/);
+};
 
 const describeUnreadableCell = (field: ImportField, cell: string): string => {
   const cause =
@@ -56,6 +68,7 @@ const readColumns = (
       cell ? parseCell(cell) : undefined,
     ),
   });
+  const parseSwitch = memoize(parseBooleanCell);
   const expiryColumn = getColumn('expiryDate');
   const dateOrders = getPossibleDateOrders(expiryColumn.cells, options.now);
   return {
@@ -78,10 +91,10 @@ const readColumns = (
       isExportHeader(table.header) ? splitTags : splitForeignTags,
     ),
     notes: readCells('notes', String),
-    autoRenew: readCells('autoRenew', parseBooleanCell),
-    whoisPrivacy: readCells('whoisPrivacy', parseBooleanCell),
-    willRenew: readCells('willRenew', parseBooleanCell),
-    statusCheckEnabled: readCells('statusCheckEnabled', parseBooleanCell),
+    autoRenew: readCells('autoRenew', parseSwitch),
+    whoisPrivacy: readCells('whoisPrivacy', parseSwitch),
+    willRenew: readCells('willRenew', parseSwitch),
+    statusCheckEnabled: readCells('statusCheckEnabled', parseSwitch),
   };
 };
 
@@ -122,14 +135,16 @@ export const readRecords = (
       record.error =
         ' has more cells than the header. Put quotation marks around any value that contains the separator.';
     }
+    if (hasSeveralNames(cells[mapping.name ?? UNMAPPED_INDEX] ?? '')) {
+      record.error = ' has more than one domain name';
+    }
     for (const field of fields) {
       const value = columns[field].values?.[rowIndex];
-      record.values[field] = value;
-      const unreadableCell =
-        value === undefined && cells[mapping[field] ?? UNMAPPED_INDEX];
-      if (unreadableCell) {
-        record.error ??= describeUnreadableCell(field, unreadableCell);
+      const cell = cells[mapping[field] ?? UNMAPPED_INDEX];
+      if (value === undefined && cell && !NO_VALUE_WORD.test(cell)) {
+        record.error ??= describeUnreadableCell(field, cell);
       }
+      record.values[field] = value;
     }
     return record;
   });

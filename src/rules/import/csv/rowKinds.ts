@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import type { CsvRow } from '../../../types/import';
 import { isWrittenDate } from './dateCell';
-import { getHeaderKey, matchHeader } from './matchHeader';
+import { getHeaderKey, isNameHeader, matchHeader } from './matchHeader';
 import { splitWords } from './normalizeText';
 import { isHostname, mayContainHostname } from './textCells';
 
@@ -57,6 +57,10 @@ const scoreKnownHeader = (cells: string[]): number => {
     ? 0
     : nameScore * expiryScore * filledCount;
 };
+
+/** Stricter than `findHeaderRow`: a caption that only mentions domains does not pass. */
+export const isDefiniteHeader = (cells: string[]): boolean =>
+  cells.some(isNameHeader) && scoreKnownHeader(cells) > 0;
 
 /** In an unknown language, the header is the widest row of labels above the records. */
 const findUnknownHeader = (rows: CsvRow[]): CsvRow | undefined => {

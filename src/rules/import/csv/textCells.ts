@@ -4,7 +4,7 @@ import { parseDomainName } from '../../domainName';
 import { splitWords } from './normalizeText';
 
 const FALSE_WORDS = new Set(
-  splitWords(`no n not don none never false f off disabled disable deactivated inactive
+  splitWords(`no n not don doesn won none never notpresent false f off disabled disable deactivated inactive
     manual manually public visible unprotected unsupported unavailable ineligible
     cancelled canceled expire expired autoexpire autodelete delete
     nein nicht kein aus falsch inaktiv deaktiviert manuell gekündigt öffentlich
@@ -16,7 +16,7 @@ const FALSE_WORDS = new Set(
 );
 const TRUE_WORDS = new Set(
   splitWords(`yes y true t x on enabled enable activated active auto automatic automatically
-    autorenew renew private privacy protected hidden redacted whoisguard full partial high
+    autorenew renew private privacy protected hidden redacted whoisguard full partial high low included
     ja j an ein wahr aktiv aktiviert automatisch privat oui vrai actif activée automatique
     sí verdadero activado activada activo activa automático automática privado
     sim verdadeiro ativado ativada ativo ativa vero attivo attivato
@@ -29,14 +29,29 @@ const TRUE_SYMBOL = /^(?:1(?:[.,]0+)?|[✓✔☑✅○◯+]\ufe0f?)$/;
 const FALSE_SYMBOL = /^(?:0(?:[.,]0+)?|[✗✘✕✖×❌☐]\ufe0f?)$/;
 
 const DOT_BEFORE_LETTERS = /[^\s.][.。．][^\s\d.]{2}/;
+// As in "example.com/.net", which would otherwise be read as a URL with a path.
+const SLASH_SEPARATED_NAMES = /^[^/]+\/[\w-]*\.(?!html?|php|asp)[a-z]{2}/i;
 
 const CATEGORIES_BY_KEY = new Map(
   CATEGORIES.map(category => [splitWords(category).join(''), category]),
 );
 
+/** Also true for a misspelt name, and for a name inside other text. */
+export const mayContainHostname = (cell: string): boolean =>
+  DOT_BEFORE_LETTERS.test(cell);
+
+export const isHostname = (cell: string): boolean =>
+  mayContainHostname(cell) && parseDomainName(cell) !== null;
+
+export const hasSeveralNames = (cell: string): boolean =>
+  SLASH_SEPARATED_NAMES.test(cell);
+
 /** A negative word takes precedence, as in "auto-renew off". */
 export const parseBooleanCell = (cell: string): boolean | undefined => {
-  const words = cell.length > MAX_BOOLEAN_LENGTH ? [] : splitWords(cell);
+  if (cell.length > MAX_BOOLEAN_LENGTH || isHostname(cell)) {
+    return undefined;
+  }
+  const words = splitWords(cell);
   if (words.some(word => FALSE_WORDS.has(word)) || FALSE_SYMBOL.test(cell)) {
     return false;
   }
@@ -47,10 +62,3 @@ export const parseBooleanCell = (cell: string): boolean | undefined => {
 
 export const parseCategoryCell = (cell: string): Category | undefined =>
   CATEGORIES_BY_KEY.get(splitWords(cell).join(''));
-
-/** Also true for a misspelt name, and for a name inside other text. */
-export const mayContainHostname = (cell: string): boolean =>
-  DOT_BEFORE_LETTERS.test(cell);
-
-export const isHostname = (cell: string): boolean =>
-  mayContainHostname(cell) && parseDomainName(cell) !== null;
