@@ -2,6 +2,7 @@ import { DateTimeSheet } from '../components/modals/DateTimeSheet';
 import { useOverlays } from '../components/modals/overlayContext';
 import type { PickerMode } from '../services/dateTimePicker';
 import { useTheme } from '../theme/themes';
+import { displayToast } from '../utils/toast';
 import { useServices } from './useServices';
 
 interface PickerRequest {
@@ -36,7 +37,14 @@ export const useDateTimePicker = (): ((
       );
       return;
     }
-    const value = await dateTimePicker.openDialog(mode, request.initialValue);
+    const value = await dateTimePicker
+      .openDialog(mode, request.initialValue)
+      .catch(() =>
+        displayToast({
+          kind: 'error',
+          message: `Couldn’t open the ${mode} picker`,
+        }),
+      );
     if (value) {
       request.onPick(value);
     }

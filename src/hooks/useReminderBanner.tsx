@@ -31,7 +31,7 @@ export const useReminderBanner = (): ReactElement | null => {
           icon="notifications-off"
           accent="warning"
           title="No reminder days are set"
-          message="Add one in Settings, or Dotkeep can’t warn you before a domain expires."
+          message="Dotkeep can’t warn you until you add one under Settings > Reminders."
         />
       );
     case 'failed':

@@ -4,8 +4,8 @@ import { costSchema } from './domainSchema';
 const PLAIN_AMOUNT = /^-?(?:\d+[.,]?\d*|[.,]\d+)$/;
 const COMMA_GROUPED_AMOUNT = /^\d{1,3}(?:,\d{3})+(?:\.\d*)?$/;
 const DOT_GROUPED_AMOUNT = /^\d{1,3}(?:\.\d{3})+(?:,\d*)?$/;
-// "1,500" and "1.500" can be thousands or decimals. "12.999" is rounded like any decimal.
-const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2}(?:,\d{3}|\.\d\d0)$/;
+// In "1,299" and "1.299" the separator can mark thousands or decimals.
+const AMBIGUOUS_AMOUNT = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Returns NaN if `text` is not an amount. */
 const parseAmount = (text: string): number => {

@@ -21,6 +21,9 @@ export const createRenewalEdit =
     willRenew: true,
   });
 
+export const exceedsTagLimit = (domain: Domain, addedTags: string[]): boolean =>
+  union(domain.tags, addedTags).length > MAX_TAG_COUNT;
+
 export const createAddTagsEdit =
   (tags: string[]): DomainEdit =>
   domain => ({ tags: union(domain.tags, tags).slice(0, MAX_TAG_COUNT) });

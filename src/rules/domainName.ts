@@ -1,5 +1,6 @@
 import punycode from 'punycode/';
 import { toUnicode } from 'tr46';
+import { isAscii } from '../utils/isAscii';
 
 interface DomainName {
   /** The spelling that the user typed, normalised. */
@@ -19,7 +20,6 @@ const INVISIBLE_CHARACTERS =
 const SCHEME_AND_USER_INFO = /^https?:\/\/(?:[^/?#]*@)?/i;
 const PORT_OR_PATH_START = /(?::\d{1,5})?(?:[/?#]|$)/;
 const BARE_HOST = /^[\w.-]+$/;
-const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 // The lookahead rejects an all-digit last label, and with it IPv4 addresses.
 const HOSTNAME =
   /^(?:[a-z0-9](?:[a-z0-9-]{0,61}[a-z0-9])?\.)+(?!\d+$)[a-z0-9](?:[a-z0-9-]{0,61}[a-z0-9])?$/;
@@ -39,21 +39,21 @@ const extractHost = (input: string): string => {
 
 /** Applies IDNA mapping and validation. tr46 is slow, so plain ASCII bypasses it. */
 const mapHost = (host: string): string | null => {
-  const isAscii = !NON_ASCII_CHARACTER.test(host);
+  const isAsciiHost = isAscii(host);
   const lowerCaseHost = host.toLowerCase();
-  if (isAscii && !lowerCaseHost.includes('xn--')) {
+  if (isAsciiHost && !lowerCaseHost.includes('xn--')) {
     return lowerCaseHost;
   }
   const { domain, error } = toUnicode(host, IDNA_OPTIONS);
   if (error) {
     return null;
   }
-  return isAscii ? lowerCaseHost : domain;
+  return isAsciiHost ? lowerCaseHost : domain;
 };
 
 /** The punycode form of a normalised `name`. */
 export const getAsciiName = (name: string): string =>
-  NON_ASCII_CHARACTER.test(name) ? punycode.toASCII(name) : name;
+  isAscii(name) ? name : punycode.toASCII(name);
 
 /** The Unicode form of a normalised `name`. */
 export const getUnicodeName = (name: string): string =>

@@ -9,6 +9,7 @@ import { parseDomainName } from './domainName';
 const MAX_NOTES_LENGTH = 5000;
 const MAX_TAG_LENGTH = 30;
 export const MAX_TAG_COUNT = 100;
+export const TAG_COUNT_MESSAGE = `A domain can have at most ${MAX_TAG_COUNT} tags`;
 const MAX_REGISTRAR_LENGTH = 200;
 // Keeps a full portfolio's total, in hundredths, below Number.MAX_SAFE_INTEGER.
 const MAX_COST = 1_000_000_000;
@@ -74,7 +75,7 @@ export const domainFieldsSchema = z
     tags: z
       .array(tagSchema, 'Tags must be a list')
       .overwrite(tags => uniq(tags.filter(Boolean)))
-      .max(MAX_TAG_COUNT, `A domain can have at most ${MAX_TAG_COUNT} tags`)
+      .max(MAX_TAG_COUNT, TAG_COUNT_MESSAGE)
       .default([]),
     notes: z
       .string('Notes must be text')

@@ -1,4 +1,4 @@
-import type { ExpiryState, IsoDate } from '../types/domain';
+import type { Domain, ExpiryState, IsoDate } from '../types/domain';
 import type { DateRange } from '../types/list';
 import { formatCount } from '../utils/formatNumber';
 import {
@@ -42,6 +42,28 @@ export const getExpiryStateRange = (
       end: MAX_DATE,
     },
   })[state];
+
+export const countByExpiryState = (
+  domains: Domain[],
+  today: IsoDate,
+): Record<ExpiryState, number> => {
+  const { end } = getExpiryStateRange('expiringSoon', today);
+  const inactiveDomains = domains.filter(domain => domain.expiryDate <= end);
+  const expiredCount = inactiveDomains.filter(
+    domain => domain.expiryDate < today,
+  ).length;
+  return {
+    active: domains.length - inactiveDomains.length,
+    expiringSoon: inactiveDomains.length - expiredCount,
+    expired: expiredCount,
+  };
+};
+
+export const isRenewalDisabled = (domain: Domain): boolean =>
+  domain.willRenew === false;
+
+export const isRenewalUpcoming = (domain: Domain, today: IsoDate): boolean =>
+  domain.expiryDate >= today && !isRenewalDisabled(domain);
 
 export const formatDaysLeft = (daysLeft: number): string => {
   if (daysLeft > 0) {

@@ -105,7 +105,7 @@ export type OverwritePolicy = 'replace' | 'update';
 
 export type DuplicatePolicy = 'skip' | OverwritePolicy;
 
-export interface NewEntry {
+interface NewEntry {
   kind: 'new';
   domain: Domain;
 }
@@ -117,9 +117,11 @@ export interface DuplicateEntry {
   providedFields: ImportField[];
 }
 
-export interface InvalidEntry extends InvalidRecord {
+interface InvalidEntry extends InvalidRecord {
   kind: 'invalid';
 }
+
+export type ImportEntry = NewEntry | DuplicateEntry | InvalidEntry;
 
 export interface ImportPreview {
   newEntries: NewEntry[];

@@ -4,19 +4,14 @@ import { listImportChanges } from '../../rules/import/importChanges';
 import { formatMoney } from '../../rules/money';
 import { layout, useLayoutSize } from '../../theme/layout';
 import { spacing } from '../../theme/spacing';
-import type {
-  DuplicateEntry,
-  InvalidEntry,
-  NewEntry,
-  OverwritePolicy,
-} from '../../types/import';
+import type { ImportEntry, OverwritePolicy } from '../../types/import';
 import { formatDate } from '../../utils/formatDate';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { ENTRY_APPEARANCE } from './entryAppearance';
 
 interface Props {
-  entry: NewEntry | DuplicateEntry | InvalidEntry;
+  entry: ImportEntry;
   overwritePolicy: OverwritePolicy;
 }
 

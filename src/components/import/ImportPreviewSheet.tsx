@@ -1,12 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import capitalize from 'lodash/capitalize';
+import partition from 'lodash/partition';
 import { useMemo, useState } from 'react';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { resolveDuplicate } from '../../rules/import/importPlan';
 import { useLayoutSize } from '../../theme/layout';
 import { spacing } from '../../theme/spacing';
 import type {
   DuplicatePolicy,
+  ImportEntry,
   ImportPreview,
   OverwritePolicy,
 } from '../../types/import';
@@ -28,6 +31,23 @@ interface Props {
   onImport: (policy: DuplicatePolicy) => Promise<boolean>;
 }
 
+/** The entries that need attention come first. */
+const listEntries = (
+  preview: ImportPreview,
+  policy: OverwritePolicy,
+): ImportEntry[] => {
+  const [unchangedEntries, changedEntries] = partition(
+    preview.duplicateEntries,
+    entry => resolveDuplicate(entry, policy) === entry.existing,
+  );
+  return [
+    ...preview.invalidEntries,
+    ...changedEntries,
+    ...preview.newEntries,
+    ...unchangedEntries,
+  ];
+};
+
 export const ImportPreviewSheet: FC<Props> = ({
   sourceName,
   preview,
@@ -37,14 +57,9 @@ export const ImportPreviewSheet: FC<Props> = ({
   const { closeOverlay } = useCurrentOverlay();
   const { isShort } = useLayoutSize();
   const [policy, setPolicy] = useState<DuplicatePolicy>('skip');
-  // The entries that need attention come first.
   const entries = useMemo(
-    () => [
-      ...preview.invalidEntries,
-      ...preview.duplicateEntries,
-      ...preview.newEntries,
-    ],
-    [preview],
+    () => listEntries(preview, overwritePolicy),
+    [overwritePolicy, preview],
   );
 
   const importRecords = async (): Promise<void> => {
@@ -72,7 +87,8 @@ export const ImportPreviewSheet: FC<Props> = ({
     <BottomSheet
       title="Import preview"
       subtitle={sourceName}
-      listRowCount={entries.length}
+      // A duplicate lists its changes, which can take the height of several rows.
+      listRowCount={entries.length + 2 * preview.duplicateEntries.length}
       footer={
         <>
           {!isShort && policyControl}

@@ -2,6 +2,7 @@ import uniqueId from 'lodash/uniqueId';
 import { useCallback, useMemo, useState } from 'react';
 import type { FC, PropsWithChildren, ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { layout } from '../../theme/layout';
 import { OverlaysContext } from './overlayContext';
 import type { Overlays } from './overlayContext';
@@ -36,6 +37,8 @@ export const OverlayProvider: FC<PropsWithChildren> = ({ children }) => {
       openOverlay(element) {
         const id = uniqueId();
         Keyboard.dismiss();
+        // A toast would cover the overlay, and its Undo would outdate the overlay's props.
+        Toast.hide();
         setStack(current => [...current, { id, element, isOpen: true }]);
         return () => closeOverlay(id);
       },

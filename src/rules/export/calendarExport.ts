@@ -3,6 +3,7 @@ import type { Domain } from '../../types/domain';
 import type { ReminderSettings } from '../../types/settings';
 import { formatCount } from '../../utils/formatNumber';
 import { toIsoDate } from '../../utils/isoDate';
+import { isRenewalUpcoming } from '../expiry';
 import { formatMoney } from '../money';
 
 // A property in jCal (RFC 7265), the input format of ical.js.
@@ -92,11 +93,7 @@ export const formatCalendarExport = (
       ['version', {}, 'text', '2.0'],
       ['prodid', {}, 'text', '-//Dotkeep//Domain renewals//EN'],
     ],
-    domains
-      .filter(
-        domain => domain.willRenew !== false && domain.expiryDate >= today,
-      )
-      .map(formatEvent),
+    domains.filter(domain => isRenewalUpcoming(domain, today)).map(formatEvent),
   );
   return `${calendar}\r\n`;
 };

@@ -62,6 +62,8 @@ const applyUpdate = (entry: DuplicateEntry): Domain => {
     field => !FIELDS_KEPT_ON_UPDATE.has(field),
   );
   const updated = { ...existing, ...pick(domain, fields) };
+  // The default registrar fills a gap, but never replaces a stored value.
+  updated.registrar ??= domain.registrar;
   // A currency without a cost would relabel the stored amount.
   if (domain.renewalCost === null && existing.renewalCost !== null) {
     updated.currency = existing.currency;
@@ -102,11 +104,11 @@ export const mergeImport = (
   if (policy !== 'skip') {
     for (const entry of duplicateEntries) {
       const resolved = resolveDuplicate(entry, policy);
-      const isEdited = policy === 'update' && resolved !== entry.existing;
-      replacements.set(
-        entry.existing,
-        isEdited ? { ...resolved, updatedAt } : resolved,
-      );
+      if (policy === 'replace') {
+        replacements.set(entry.existing, resolved);
+      } else if (resolved !== entry.existing) {
+        replacements.set(entry.existing, { ...resolved, updatedAt });
+      }
     }
   }
   const existingIds = new Set(existingDomains.map(({ id }) => id));

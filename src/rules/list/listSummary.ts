@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 import type { Domain, IsoDate } from '../../types/domain';
 import { formatCount, formatInteger } from '../../utils/formatNumber';
 import { formatCostTotals, sumCosts } from '../costTotals';
-import { getDaysLeft } from '../expiry';
+import { getDaysLeft, isRenewalUpcoming } from '../expiry';
 
 const MAX_CURRENCY_COUNT = 3;
 
@@ -11,7 +11,7 @@ const joinParts = (...parts: string[]): string =>
 
 const describeNextRenewal = (domains: Domain[], today: IsoDate): string => {
   const nextDomain = minBy(
-    domains.filter(domain => domain.willRenew && domain.expiryDate >= today),
+    domains.filter(domain => isRenewalUpcoming(domain, today)),
     domain => domain.expiryDate,
   );
   if (!nextDomain) {

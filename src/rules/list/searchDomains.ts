@@ -1,4 +1,5 @@
 import type { Domain } from '../../types/domain';
+import { isAscii } from '../../utils/isAscii';
 import { getAsciiName, getUnicodeName } from '../domainName';
 
 interface SearchIndex {
@@ -10,7 +11,9 @@ interface SearchIndex {
 // Records are immutable, so a record's text outlives re-sorting and other records' edits.
 const textCache = new WeakMap<Domain, string>();
 
-const normalizeText = (text: string): string => text.toLowerCase().normalize();
+// Hermes delegates `normalize` to the platform, and ASCII does not need it.
+const normalizeText = (text: string): string =>
+  isAscii(text) ? text.toLowerCase() : text.toLowerCase().normalize();
 
 const getSearchText = (domain: Domain): string => {
   let text = textCache.get(domain);

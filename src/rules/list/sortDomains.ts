@@ -1,8 +1,10 @@
+import deburr from 'lodash/deburr';
 import type { Domain } from '../../types/domain';
 import type { DomainSort, SortField } from '../../types/list';
 import { STATUSES } from '../../types/status';
 import type { StatusResults } from '../../types/status';
 import { groupByKey } from '../../utils/groupByKey';
+import { isAscii } from '../../utils/isAscii';
 import { getStatus } from '../status';
 import { getRegistrarKey } from './filterDomains';
 
@@ -22,8 +24,15 @@ const SORT_KEY_GETTERS: Record<
   },
 };
 
+/** An accented letter sorts beside its base letter. The suffix keeps the keys distinct. */
+const getNameKey = (name: string): string =>
+  isAscii(name) ? name : `${deburr(name)} ${name}`;
+
 export const sortByName = (domains: Domain[]): Domain[] =>
-  domains.slice().sort((first, second) => (first.name < second.name ? -1 : 1));
+  domains
+    .map(domain => ({ domain, key: getNameKey(domain.name) }))
+    .sort((first, second) => (first.key < second.key ? -1 : 1))
+    .map(entry => entry.domain);
 
 /**
  * `domainsByName` must come from `sortByName`. Ties then stay in name order, and

@@ -1,6 +1,6 @@
 import type { Domain, IsoDate } from '../../types/domain';
 import { addDays } from '../../utils/isoDate';
-import { isLettingExpire } from './reminderDays';
+import { isRenewalDisabled } from '../expiry';
 
 // An id names the reminder days that its notification covers. It is therefore
 // deterministic, and a tap needs no list of domain ids, which could exceed
@@ -38,7 +38,7 @@ export const findNotificationDomains = (
   }));
   return domains.filter(
     domain =>
-      !isLettingExpire(domain) &&
+      !isRenewalDisabled(domain) &&
       expiryRanges.some(
         ({ start, end }) =>
           domain.expiryDate >= start && domain.expiryDate <= end,

@@ -3,7 +3,7 @@ import type { Domain, IsoDate } from '../../types/domain';
 import type { ReminderSettings } from '../../types/settings';
 import { groupByKey } from '../../utils/groupByKey';
 import { addDays, toIsoDate, toLocalInstant } from '../../utils/isoDate';
-import { getDaysLeft } from '../expiry';
+import { getDaysLeft, isRenewalDisabled, isRenewalUpcoming } from '../expiry';
 import { normalizeLeadDays } from '../settings';
 
 export interface ReminderDay {
@@ -12,13 +12,10 @@ export interface ReminderDay {
   expiryGroups: Domain[][];
 }
 
-export const isLettingExpire = (domain: Domain): boolean =>
-  domain.willRenew === false;
-
-/** Leaves out the domains that get no reminders because they are being left to expire. */
+/** Excludes domains with `willRenew` false, which get no reminders. */
 export const groupByExpiryDate = (domains: Domain[]): Map<IsoDate, Domain[]> =>
   groupByKey(
-    domains.filter(domain => !isLettingExpire(domain)),
+    domains.filter(domain => !isRenewalDisabled(domain)),
     domain => domain.expiryDate,
   );
 
@@ -73,6 +70,5 @@ export const isTooLateForReminders = (
   settings: ReminderSettings,
   now: Date,
 ): boolean =>
-  !isLettingExpire(domain) &&
-  domain.expiryDate >= toIsoDate(now) &&
+  isRenewalUpcoming(domain, toIsoDate(now)) &&
   getNextReminderTime(domain, settings, now) === null;

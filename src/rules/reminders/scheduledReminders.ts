@@ -5,8 +5,9 @@ import type {
 } from '../../types/reminder';
 import { groupByKey } from '../../utils/groupByKey';
 import { addDays, MS_PER_DAY, toLocalInstant } from '../../utils/isoDate';
+import { isRenewalDisabled } from '../expiry';
 import { getFireDate } from './notificationId';
-import { groupByExpiryDate, isLettingExpire } from './reminderDays';
+import { groupByExpiryDate } from './reminderDays';
 
 /** Empty, and so equal to no expiry date, if `notificationId` is not a reminder's id. */
 const getExpiryDate = (notificationId: string, leadDays: number): string => {
@@ -68,7 +69,7 @@ export const findOverdueReminders = (
     return (
       domain?.expiryDate === getExpiryDate(notificationId, leadDays) &&
       domain.updatedAt <= fireAt &&
-      !isLettingExpire(domain)
+      !isRenewalDisabled(domain)
     );
   };
   const dueReminders = groupByKey(
@@ -79,3 +80,18 @@ export const findOverdueReminders = (
     [...dueReminders].filter(([, reminders]) => reminders.every(isUnchanged)),
   );
 };
+
+export const areRemindersEqual = (
+  first: ScheduledReminder[],
+  second: ScheduledReminder[],
+): boolean =>
+  first.length === second.length &&
+  first.every((reminder, index) => {
+    const { domainId, leadDays, notificationId, fireAt } = second[index];
+    return (
+      reminder.domainId === domainId &&
+      reminder.leadDays === leadDays &&
+      reminder.notificationId === notificationId &&
+      reminder.fireAt === fireAt
+    );
+  });

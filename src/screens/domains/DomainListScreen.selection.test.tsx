@@ -33,7 +33,7 @@ describe('selecting', () => {
 
     expect(getRow('a.com')).toBeChecked();
     expect(getRow('b.com')).not.toBeChecked();
-    expect(screen.getByText('1 of 3 selected')).toBeOnTheScreen();
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
     expect(screen.queryByText('Statistics')).not.toBeOnTheScreen();
   });
 

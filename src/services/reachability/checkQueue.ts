@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import pLimit from 'p-limit';
 
 const MAX_CONCURRENT_CHECK_COUNT = 4;
@@ -12,24 +13,38 @@ export interface CheckQueue {
   /** Runs `check` in the next free slot, or joins the unfinished check of `domainId`. */
   enqueueCheck(domainId: string, check: CheckTask): Promise<CheckOutcome>;
   /**
-   * Queues one step of a run, which then calls `enqueueCheck`. Steps are released
-   * only as fast as slots free up, so a single check never waits behind a run.
+   * Appends `steps`, which each call `enqueueCheck`, to the run. They start only as
+   * slots free up, so a single check never waits behind a run.
    */
-  enqueueRunStep(step: CheckTask): Promise<CheckOutcome>;
+  enqueueRun(steps: CheckTask[]): Promise<CheckOutcome>;
   /** Aborts running tasks. They and the queued ones resolve with 'cancelled'. */
   cancelAll(): void;
 }
 
 export const createCheckQueue = (): CheckQueue => {
   const limitChecks = pLimit(MAX_CONCURRENT_CHECK_COUNT);
-  const limitRunSteps = pLimit(MAX_CONCURRENT_CHECK_COUNT);
+  const limitRunWorkers = pLimit(MAX_CONCURRENT_CHECK_COUNT);
   let controller = new AbortController();
   let checksByDomainId = new Map<string, Promise<CheckOutcome>>();
+  let runSteps: CheckTask[] = [];
 
   const runTask = async (
     task: CheckTask,
     signal: AbortSignal,
   ): Promise<CheckOutcome> => (signal.aborted ? 'cancelled' : task(signal));
+
+  const runWorker = async (signal: AbortSignal): Promise<CheckOutcome> => {
+    while (!signal.aborted) {
+      const step = runSteps.shift();
+      if (!step) {
+        return 'finished';
+      }
+      if ((await step(signal)) === 'disconnected') {
+        return 'disconnected';
+      }
+    }
+    return 'cancelled';
+  };
 
   return {
     hasCheck: domainId => checksByDomainId.has(domainId),
@@ -46,12 +61,24 @@ export const createCheckQueue = (): CheckQueue => {
       return outcome;
     },
 
-    enqueueRunStep: step => limitRunSteps(runTask, step, controller.signal),
+    async enqueueRun(steps) {
+      runSteps = runSteps.concat(steps);
+      const outcomes = await Promise.all(
+        times(MAX_CONCURRENT_CHECK_COUNT, () =>
+          limitRunWorkers(runWorker, controller.signal),
+        ),
+      );
+      if (outcomes.includes('disconnected')) {
+        return 'disconnected';
+      }
+      return outcomes.includes('cancelled') ? 'cancelled' : 'finished';
+    },
 
     cancelAll() {
       controller.abort();
       controller = new AbortController();
       checksByDomainId = new Map();
+      runSteps = [];
     },
   };
 };

@@ -73,12 +73,12 @@ it('recounts the expiry states when the day changes', () => {
   });
 });
 
-it('excludes deselected and hidden domains from the selection', () => {
+it('keeps a selected domain that the search hides', () => {
   app.dispatch(selectionChanged([...app.ids]));
   app.dispatch(selectionToggled(app.ids[2]));
   app.dispatch(queryChanged('even'));
 
-  expect(listIndexes(selectSelectedDomains)).toEqual([0, 4]);
+  expect(listIndexes(selectSelectedDomains)).toEqual([0, 1, 3, 4, 5]);
 });
 
 it('leaves selection mode after a change', async () => {

@@ -1,4 +1,5 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import { countByExpiryState } from '../../rules/expiry';
 import { filterDomains } from '../../rules/list/filterDomains';
 import {
   summarizePortfolio,
@@ -9,7 +10,7 @@ import {
   searchDomains,
 } from '../../rules/list/searchDomains';
 import { sortByName, sortDomains } from '../../rules/list/sortDomains';
-import type { Domain, ExpiryState } from '../../types/domain';
+import type { Domain } from '../../types/domain';
 import type { DomainFilter, DomainSort } from '../../types/list';
 import type { StatusResults } from '../../types/status';
 import type { RootState } from '../store';
@@ -37,7 +38,8 @@ const selectListResults = (
 ): StatusResults =>
   isNeeded ? (status.run?.listResults ?? status.results) : NO_RESULTS;
 
-// The stages are sort, filter, search, so a keystroke reruns only the last.
+// The stages are sort, filter, search, expiry state. A keystroke reruns only the
+// last two, and the expiry chips count the input of the last.
 export const selectSortedDomains = createSelector(
   [
     createSelector([selectDomains], sortByName),
@@ -56,7 +58,13 @@ const selectFilteredDomains = createSelector(
     (state: RootState) =>
       selectListResults(state, selectFilter(state).status !== undefined),
   ],
-  filterDomains,
+  (domains, filter, today, results) =>
+    filterDomains(
+      domains,
+      { ...filter, expiryState: undefined },
+      today,
+      results,
+    ),
 );
 
 export const selectSearchIndex = createSelector(
@@ -69,10 +77,16 @@ const selectSearchMatches = createSelector(
   searchDomains,
 );
 
-export const selectVisibleDomains = (state: RootState): Domain[] =>
+const selectMatches = (state: RootState): Domain[] =>
   selectTrimmedQuery(state) === ''
     ? selectFilteredDomains(state)
     : selectSearchMatches(state);
+
+export const selectVisibleDomains = createSelector(
+  [selectMatches, selectFilter, selectToday],
+  (domains, { expiryState }, today) =>
+    filterDomains(domains, { expiryState }, today),
+);
 
 const selectIsListFiltered = (state: RootState): boolean =>
   selectTrimmedQuery(state) !== '' ||
@@ -94,16 +108,8 @@ export const selectListSummary = (state: RootState): string =>
     : selectPortfolioSummary(state);
 
 export const selectExpiryCounts = createSelector(
-  [selectDomains, selectToday],
-  (domains, today): Record<ExpiryState, number> => {
-    const countDomains = (expiryState: ExpiryState): number =>
-      filterDomains(domains, { expiryState }, today).length;
-    return {
-      active: countDomains('active'),
-      expiringSoon: countDomains('expiringSoon'),
-      expired: countDomains('expired'),
-    };
-  },
+  [selectMatches, selectToday],
+  countByExpiryState,
 );
 
 export const selectIsSelecting = (state: RootState): boolean =>
@@ -114,8 +120,13 @@ export const selectSelectedIdSet = createSelector(
   selectedIds => new Set(selectedIds),
 );
 
-/** Excludes hidden domains, so that a bulk action changes only rows that the list shows. */
+/** Includes domains that a later search or filter hides, so a selection can span searches. */
 export const selectSelectedDomains = createSelector(
-  [selectVisibleDomains, selectSelectedIdSet],
+  [selectSortedDomains, selectSelectedIdSet],
   (domains, idSet) => domains.filter(domain => idSet.has(domain.id)),
+);
+
+export const selectVisibleSelectedCount = createSelector(
+  [selectVisibleDomains, selectSelectedIdSet],
+  (domains, idSet) => domains.filter(domain => idSet.has(domain.id)).length,
 );

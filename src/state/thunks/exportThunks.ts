@@ -33,14 +33,15 @@ export const exportDomains =
     const exportedDomains = subset ?? domains;
     const now = services.clock.getNow();
     const { mimeType, formatText } = EXPORTERS[format];
+    const isComplete = exportedDomains.length === domains.length;
+    // The suffix keeps a subset from overwriting that day's full backup.
+    const suffix = isComplete ? '' : '-selection';
     const outcome = await services.files.shareTextFile({
-      fileName: `domains-${toIsoDate(now)}.${format}`,
+      fileName: `domains-${toIsoDate(now)}${suffix}.${format}`,
       mimeType,
       text: formatText(exportedDomains, settings, now),
     });
-    const isFullBackup =
-      format === 'json' && exportedDomains.length === domains.length;
-    if (isFullBackup && outcome === 'shared') {
+    if (format === 'json' && isComplete && outcome === 'shared') {
       // The export succeeded, and an older date only prompts an earlier backup.
       await dispatch(writeSettings({ lastBackupAt: now.toISOString() })).catch(
         noop,

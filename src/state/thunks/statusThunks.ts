@@ -105,28 +105,27 @@ const markPendingChecksUnknown =
     dispatch(checksSkipped(results));
   };
 
-const enqueueRunStep =
-  (domain: Domain): CheckThunk =>
-  (dispatch, getState, { checkQueue }) =>
-    checkQueue.enqueueRunStep(async signal => {
-      const check = dispatch(enqueueCheck(domain));
-      dispatch(runStepStarted());
-      const outcome = await check;
-      if (signal.aborted) {
-        return 'cancelled';
-      }
-      if (outcome === 'disconnected') {
-        dispatch(markPendingChecksUnknown());
-        dispatch(cancelChecks());
-        return outcome;
-      }
-      dispatch(runStepFinished());
-      if (Object.keys(getState().status.batch).length >= BATCH_SIZE) {
-        // The write at the end of the run includes this batch and reports a failure.
-        dispatch(writeResults()).catch(noop);
-      }
+const performRunStep =
+  (domain: Domain, signal: AbortSignal): CheckThunk =>
+  async (dispatch, getState) => {
+    const check = dispatch(enqueueCheck(domain));
+    dispatch(runStepStarted());
+    const outcome = await check;
+    if (signal.aborted) {
+      return 'cancelled';
+    }
+    if (outcome === 'disconnected') {
+      dispatch(markPendingChecksUnknown());
+      dispatch(cancelChecks());
       return outcome;
-    });
+    }
+    dispatch(runStepFinished());
+    if (Object.keys(getState().status.batch).length >= BATCH_SIZE) {
+      // The write at the end of the run includes this batch and reports a failure.
+      dispatch(writeResults()).catch(noop);
+    }
+    return outcome;
+  };
 
 /** Checks one domain ahead of any run. Rejects if the result cannot be stored. */
 export const checkDomainNow =
@@ -144,7 +143,7 @@ export const checkDomainNow =
 /** Starts a run, or extends the current one. Rejects if the results cannot be stored. */
 export const checkDomains =
   (domainIds: string[]): CheckThunk =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { checkQueue }) => {
     const state = getState();
     const addedDomains = domainIds
       .filter(id => state.status.run?.indexById[id] === undefined)
@@ -153,14 +152,13 @@ export const checkDomains =
       return 'cancelled';
     }
     dispatch(runExtended(addedDomains.map(({ id }) => id)));
-    const outcomes = await Promise.all(
-      addedDomains.map(domain => dispatch(enqueueRunStep(domain))),
+    const outcome = await checkQueue.enqueueRun(
+      addedDomains.map(
+        domain => signal => dispatch(performRunStep(domain, signal)),
+      ),
     );
     await dispatch(writeResults());
-    if (outcomes.includes('disconnected')) {
-      return 'disconnected';
-    }
-    return outcomes.includes('cancelled') ? 'cancelled' : 'finished';
+    return outcome;
   };
 
 /** In list order, followed by the domains that the current filter hides. */

@@ -1,10 +1,10 @@
-import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import {
   MAX_PENDING_COUNT,
   planNotifications,
 } from '../../rules/reminders/planNotifications';
 import {
+  areRemindersEqual,
   findOverdueReminders,
   listScheduledReminders,
 } from '../../rules/reminders/scheduledReminders';
@@ -112,7 +112,7 @@ const applyPlan =
       .concat(
         listScheduledReminders(notifications, domains, settings.leadDays),
       );
-    if (!isEqual(reminders, schedule?.reminders)) {
+    if (!schedule || !areRemindersEqual(reminders, schedule.reminders)) {
       // The notifications are scheduled either way, and each launch rebuilds these records.
       await storage.write({ reminders: JSON.stringify(reminders) }).catch(noop);
     }

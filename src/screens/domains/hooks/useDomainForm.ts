@@ -11,6 +11,8 @@ import type { DomainFormValues } from '../../../rules/domainForm';
 import { isTooLateForReminders } from '../../../rules/reminders/reminderDays';
 import { useAppSelector, useAppStore } from '../../../state/hooks';
 import { selectDomain } from '../../../state/selectors/domainSelectors';
+import { selectVisibleDomains } from '../../../state/selectors/listSelectors';
+import { filterReplaced } from '../../../state/slices/listSlice';
 import { saveDomain } from '../../../state/thunks/domainThunks';
 import type { Domain, DomainFields } from '../../../types/domain';
 import { displayToast } from '../../../utils/toast';
@@ -75,6 +77,12 @@ export const useDomainForm = (domainId: string | undefined): DomainForm => {
   const saveFields = async (fields: DomainFields): Promise<void> => {
     const outcome = await runChange(saveDomain(fields, domainId), createToast);
     if (outcome?.kind === 'saved') {
+      const isHidden = !selectVisibleDomains(store.getState()).includes(
+        outcome.details,
+      );
+      if (domainId === undefined && isHidden) {
+        store.dispatch(filterReplaced({}));
+      }
       closeForm();
     } else if (outcome?.reason === 'duplicateName') {
       setError(

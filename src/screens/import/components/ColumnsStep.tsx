@@ -42,6 +42,22 @@ export const ColumnsStep: FC<Props> = ({ sourceName, table, onImported }) => {
     }
   };
 
+  // Most registrars' files do not name the registrar, so then this card comes first.
+  const hasRegistrarColumn = result.mapping.registrar !== undefined;
+  const defaultsCard = (
+    <Card title="For rows that have none">
+      <RegistrarField
+        value={defaultRegistrar}
+        usedRegistrars={usedRegistrars}
+        onChange={setDefaultRegistrar}
+      />
+      <CurrencyField
+        value={options.defaultCurrency}
+        onChange={defaultCurrency => applyChoices({ defaultCurrency })}
+      />
+    </Card>
+  );
+
   return (
     <>
       <ScrollContent>
@@ -50,22 +66,13 @@ export const ColumnsStep: FC<Props> = ({ sourceName, table, onImported }) => {
           choices={options}
           onChoose={applyChoices}
         />
+        {!hasRegistrarColumn && defaultsCard}
         <MappingCard
           columns={result.columns}
           mapping={result.mapping}
           onChange={mapping => applyChoices({ mapping })}
         />
-        <Card title="For rows that have none">
-          <RegistrarField
-            value={defaultRegistrar}
-            usedRegistrars={usedRegistrars}
-            onChange={setDefaultRegistrar}
-          />
-          <CurrencyField
-            value={options.defaultCurrency}
-            onChange={defaultCurrency => applyChoices({ defaultCurrency })}
-          />
-        </Card>
+        {hasRegistrarColumn && defaultsCard}
       </ScrollContent>
       <BottomBar>
         <AsyncButton

@@ -51,7 +51,11 @@ export const CountTimeline: FC<Props> = ({ timeline: { expired, months } }) => {
         <SegmentLink
           segment={busiestMonth}
           title={`${busiestMonth.label} · ${formatCount(busiestMonth.count, 'domain')}`}
-          subtitle={formatCostTotals(busiestMonth.costs)}
+          subtitle={
+            busiestMonth.costs.length > 0
+              ? `To renew: ${formatCostTotals(busiestMonth.costs)}`
+              : undefined
+          }
         />
       )}
     </>

@@ -35,7 +35,10 @@ export const IdentityFields = memo<Props>(({ control }) => {
         name="registrar"
         render={({ field, fieldState }) => (
           <RegistrarField
-            ref={registrarRef}
+            ref={input => {
+              registrarRef.current = input;
+              field.ref(input);
+            }}
             value={field.value ?? ''}
             usedRegistrars={usedRegistrars}
             error={fieldState.error?.message}

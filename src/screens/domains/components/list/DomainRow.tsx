@@ -46,6 +46,7 @@ export const DomainRow = memo<Props>(({ domain, closeOpenRowRef }) => {
     closeOpenRowRef.current?.();
     navigation.navigate('DomainDetail', { domainId: domain.id });
   };
+  const role = isSelecting ? 'checkbox' : 'button';
   const spokenActions = isSelecting
     ? []
     : [
@@ -63,7 +64,9 @@ export const DomainRow = memo<Props>(({ domain, closeOpenRowRef }) => {
       closeOpenRowRef={closeOpenRowRef}
     >
       <RowPressable
-        role={isSelecting ? 'checkbox' : 'button'}
+        // Gesture Handler stays attached to the old host view if a new role replaces it.
+        key={role}
+        role={role}
         label={summary.spokenText}
         aria-checked={isSelecting ? isSelected : undefined}
         accessibilityActions={spokenActions.map(({ label }) => ({

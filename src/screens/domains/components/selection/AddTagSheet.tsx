@@ -7,8 +7,12 @@ import { Suggestions } from '../../../../components/forms/Suggestions';
 import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import { useCurrentOverlay } from '../../../../components/modals/overlayContext';
 import { AsyncButton } from '../../../../components/ui/AsyncButton';
-import { createAddTagsEdit } from '../../../../rules/domainEdits';
+import {
+  createAddTagsEdit,
+  exceedsTagLimit,
+} from '../../../../rules/domainEdits';
 import { tagInputSchema } from '../../../../rules/domainForm';
+import { TAG_COUNT_MESSAGE } from '../../../../rules/domainSchema';
 import { useAppSelector } from '../../../../state/hooks';
 import { selectTagSegments } from '../../../../state/selectors/domainSelectors';
 import type { Domain } from '../../../../types/domain';
@@ -29,13 +33,17 @@ export const AddTagSheet: FC<Props> = ({ domains }) => {
   const { closeOverlay } = useCurrentOverlay();
   const applyEdit = useUndoableEdit();
   const usedTags = useAppSelector(selectTagSegments);
-  const { control, handleSubmit, setValue, watch } = useForm({
+  const { control, handleSubmit, setError, setValue, watch } = useForm({
     resolver,
     defaultValues: { tags: '' },
   });
   const subject = describeDomains(domains);
 
   const addTags = handleSubmit(async ({ tags }) => {
+    if (domains.some(domain => exceedsTagLimit(domain, tags))) {
+      setError('tags', { message: TAG_COUNT_MESSAGE });
+      return;
+    }
     if (
       await applyEdit(domains, createAddTagsEdit(tags), `Tagged ${subject}`)
     ) {

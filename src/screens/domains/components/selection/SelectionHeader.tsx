@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../../state/hooks';
 import {
   selectSelectedDomains,
   selectVisibleDomains,
+  selectVisibleSelectedCount,
 } from '../../../../state/selectors/listSelectors';
 import { selectionChanged } from '../../../../state/slices/listSlice';
 import { layout, useLayoutSize } from '../../../../theme/layout';
@@ -14,14 +15,24 @@ import { spacing } from '../../../../theme/spacing';
 import { formatInteger } from '../../../../utils/formatNumber';
 import { useAndroidBack } from '../../../../utils/useAndroidBack';
 
+const formatSelection = (
+  selectedCount: number,
+  hiddenCount: number,
+): string => {
+  const selectedText = `${formatInteger(selectedCount)} selected`;
+  return hiddenCount > 0
+    ? `${selectedText} · ${formatInteger(hiddenCount)} not shown`
+    : selectedText;
+};
+
 export const SelectionHeader: FC = () => {
   const dispatch = useAppDispatch();
   const { isStacked } = useLayoutSize();
   const visibleDomains = useAppSelector(selectVisibleDomains);
-  const selectedDomains = useAppSelector(selectSelectedDomains);
+  const selectedCount = useAppSelector(selectSelectedDomains).length;
+  const visibleSelectedCount = useAppSelector(selectVisibleSelectedCount);
   const areAllSelected =
-    selectedDomains.length > 0 &&
-    selectedDomains.length === visibleDomains.length;
+    visibleSelectedCount > 0 && visibleSelectedCount === visibleDomains.length;
   const endSelection = (): void => {
     dispatch(selectionChanged(null));
   };
@@ -42,7 +53,10 @@ export const SelectionHeader: FC = () => {
     <View style={[layout.readableWidth, styles.header]}>
       <TabHeader
         title="Select"
-        summary={`${formatInteger(selectedDomains.length)} of ${formatInteger(visibleDomains.length)} selected`}
+        summary={formatSelection(
+          selectedCount,
+          selectedCount - visibleSelectedCount,
+        )}
       >
         {isStacked ? (
           <IconButton

@@ -9,11 +9,13 @@ import { BottomSheet } from '../../../../components/modals/BottomSheet';
 import { useCurrentOverlay } from '../../../../components/modals/overlayContext';
 import { AppText } from '../../../../components/ui/AppText';
 import { AsyncButton } from '../../../../components/ui/AsyncButton';
+import { Banner } from '../../../../components/ui/Banner';
 import { costInputSchema, formatCostInput } from '../../../../rules/costInput';
 import {
   createRenewalEdit,
   MAX_RENEWAL_YEAR_COUNT,
 } from '../../../../rules/domainEdits';
+import { isRenewalDisabled } from '../../../../rules/expiry';
 import type { Domain } from '../../../../types/domain';
 import { formatCount } from '../../../../utils/formatNumber';
 import { addYears } from '../../../../utils/isoDate';
@@ -40,6 +42,8 @@ export const RenewSheet: FC<Props> = ({ domains }) => {
     },
   });
   const subject = describeDomains(domains);
+
+  const disabledRenewalCount = domains.filter(isRenewalDisabled).length;
 
   const saveRenewal = handleSubmit(async ({ renewalCost }) => {
     const edit = createRenewalEdit(
@@ -85,6 +89,13 @@ export const RenewSheet: FC<Props> = ({ domains }) => {
           unit={singleDomain.currency}
           keyboardType="decimal-pad"
           returnKeyType="done"
+        />
+      )}
+      {disabledRenewalCount > 0 && (
+        <Banner
+          icon="information-circle"
+          accent="amber"
+          message={`This turns Plan to renew back on for ${formatCount(disabledRenewalCount, 'domain')} that you were letting expire.`}
         />
       )}
       <AppText variant="secondary" color="textSecondary">
