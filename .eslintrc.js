@@ -65,11 +65,13 @@ module.exports = {
   rules: {
     'no-console': 'error',
     'import/no-default-export': 'error',
+    'import/consistent-type-specifier-style': ['error', 'prefer-top-level'],
     'import/no-duplicates': 'error',
     'import/order': [
       'error',
       { alphabetize: { order: 'asc', caseInsensitive: true } },
     ],
+    'jest/consistent-test-it': ['error', { fn: 'test' }],
     'react-hooks/exhaustive-deps': 'error',
     'react-native/no-color-literals': 'error',
     'react-native/no-unused-styles': 'error',
@@ -78,6 +80,16 @@ module.exports = {
     {
       files: ['*.ts', '*.tsx'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    },
+    {
+      files: ['*.ts', '*.tsx'],
+      excludedFiles: ['test/**', '*.test.*'],
+      rules: {
+        '@typescript-eslint/explicit-function-return-type': [
+          'error',
+          { allowExpressions: true },
+        ],
+      },
     },
     {
       files: ['src/**', 'App.tsx', 'index.js'],

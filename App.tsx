@@ -7,9 +7,9 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { AppContent } from './src/app/AppContent';
 import { ThemeProvider } from './src/app/providers/ThemeProvider';
 import { ErrorBoundary } from './src/app/recovery/ErrorBoundary';
+import { StoredDataLoader } from './src/app/StoredDataLoader';
 import { ToastHost } from './src/components/modals/ToastHost';
 import { ServicesContext } from './src/hooks/useServices';
 import type { AppServices } from './src/services/appServices';
@@ -35,7 +35,7 @@ export const App: FC<Props> = ({ services }) => {
           <StoreProvider store={store}>
             <ThemeProvider>
               <ErrorBoundary>
-                <AppContent />
+                <StoredDataLoader />
               </ErrorBoundary>
               <ToastHost />
             </ThemeProvider>

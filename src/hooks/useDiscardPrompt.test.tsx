@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import {
+  installAndroidPlatform,
+  pressAndroidBack,
+} from '../../test/helpers/androidPlatform';
 import { renderDomains } from '../../test/helpers/renderApp';
 import {
   installFakeClock,
   readStoredValue,
 } from '../../test/helpers/testServices';
 import {
-  installAndroidPlatform,
   pickDate,
-  pressAndroidBack,
   pressButton,
   queryHeading,
   runRowAction,

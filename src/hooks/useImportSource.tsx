@@ -3,15 +3,16 @@ import { useOverlays } from '../components/modals/overlayContext';
 import { FILE_SIZE_REFUSAL } from '../rules/import/refusals';
 import { MAX_FILE_BYTE_COUNT } from '../rules/limits';
 import type { RefusedImport } from '../types/import';
-import { useProgressDialog } from './useProgressDialog';
 import { useServices } from './useServices';
 
-/** Returns a refusal, or nothing if it accepts the text. */
-type ReadText = (text: string, fileName: string) => RefusedImport | undefined;
+interface PickedFile {
+  fileName: string;
+  text: string;
+}
 
 interface ImportSource {
-  /** Opens the system picker and passes the file to `readText`. Cancelling is silent. */
-  pickFile(readText: ReadText, encodingRefusal: RefusedImport): Promise<void>;
+  /** Resolves with null if the user cancels, or after displaying why the file is unreadable. */
+  pickFile(encodingRefusal: RefusedImport): Promise<PickedFile | null>;
   displayRefusal(refusal: RefusedImport): void;
 }
 
@@ -25,7 +26,6 @@ const READ_FAILURE: RefusedImport = {
 export const useImportSource = (): ImportSource => {
   const { files } = useServices();
   const { openOverlay } = useOverlays();
-  const runWithProgress = useProgressDialog();
 
   const displayRefusal = ({ title, reason }: RefusedImport): void => {
     openOverlay(
@@ -38,32 +38,23 @@ export const useImportSource = (): ImportSource => {
     );
   };
 
-  const readPickedFile = async (
-    readText: ReadText,
-    encodingRefusal: RefusedImport,
-  ): Promise<RefusedImport | undefined> => {
-    const file = await files.pickTextFile(MAX_FILE_BYTE_COUNT);
-    switch (file.kind) {
-      case 'cancelled':
-        return undefined;
-      case 'tooLarge':
-        return FILE_SIZE_REFUSAL;
-      case 'notUtf8':
-        return encodingRefusal;
-      case 'picked':
-        return readText(file.text, file.fileName);
+  const pickFile: ImportSource['pickFile'] = async encodingRefusal => {
+    const result = await files
+      .pickTextFile(MAX_FILE_BYTE_COUNT)
+      .catch(() => ({ kind: 'failed' }) as const);
+    if (result.kind === 'picked') {
+      return result;
     }
+    if (result.kind !== 'cancelled') {
+      const refusals = {
+        failed: READ_FAILURE,
+        tooLarge: FILE_SIZE_REFUSAL,
+        notUtf8: encodingRefusal,
+      };
+      displayRefusal(refusals[result.kind]);
+    }
+    return null;
   };
 
-  return {
-    displayRefusal,
-    async pickFile(readText, encodingRefusal) {
-      const refusal = await runWithProgress('Reading the file…', Infinity, () =>
-        readPickedFile(readText, encodingRefusal),
-      ).catch(() => READ_FAILURE);
-      if (refusal) {
-        displayRefusal(refusal);
-      }
-    },
-  };
+  return { pickFile, displayRefusal };
 };

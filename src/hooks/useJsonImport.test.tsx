@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createDomain } from '../../dev/sampleData/createDomain';
+import { formatBackup } from '../../test/helpers/records';
 import { renderApp, renderDomains } from '../../test/helpers/renderApp';
 import {
   installFakeClock,
@@ -17,9 +18,6 @@ import {
 installFakeClock();
 
 const NEW_RECORD = { name: 'new.com', expiryDate: '2027-06-01' };
-
-const formatBackup = (...domains) =>
-  JSON.stringify({ formatVersion: 1, domains });
 
 test('Import on the empty list shows the domains and schedules their reminders', async () => {
   const { files, notifier } = await renderApp();

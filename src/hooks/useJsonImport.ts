@@ -1,27 +1,32 @@
 import { parseJsonImport } from '../rules/import/jsonImport';
 import { JSON_ENCODING_REFUSAL } from '../rules/import/refusals';
-import { useAppDispatch } from '../state/hooks';
-import { getImportOptions } from '../state/thunks/importThunks';
-import type { RefusedImport } from '../types/import';
+import { useImportOptions } from './useImportOptions';
 import { useImportPreview } from './useImportPreview';
 import { useImportSource } from './useImportSource';
+import { useProgressDialog } from './useProgressDialog';
 
 export const useJsonImport = (): (() => Promise<void>) => {
-  const dispatch = useAppDispatch();
-  const { pickFile } = useImportSource();
+  const { pickFile, displayRefusal } = useImportSource();
+  const createOptions = useImportOptions();
   const openPreview = useImportPreview();
+  const runWithProgress = useProgressDialog();
 
-  const readBackup = (
-    text: string,
-    fileName: string,
-  ): RefusedImport | undefined => {
-    const parsed = parseJsonImport(text, dispatch(getImportOptions()));
-    if (parsed.kind === 'refused') {
-      return parsed;
+  const readBackup = async (): Promise<void> => {
+    const file = await pickFile(JSON_ENCODING_REFUSAL);
+    if (!file) {
+      return;
     }
-    openPreview({ sourceName: fileName, parsed, overwritePolicy: 'replace' });
-    return undefined;
+    const parsed = parseJsonImport(file.text, createOptions());
+    if (parsed.kind === 'refused') {
+      displayRefusal(parsed);
+    } else {
+      openPreview({
+        sourceName: file.fileName,
+        parsed,
+        overwritePolicy: 'replace',
+      });
+    }
   };
 
-  return () => pickFile(readBackup, JSON_ENCODING_REFUSAL);
+  return () => runWithProgress('Reading the file…', Infinity, readBackup);
 };

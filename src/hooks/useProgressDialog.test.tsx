@@ -62,9 +62,11 @@ test('a small portfolio is exported without a dialog', async () => {
 });
 
 test('the dialog is shown before any file is read', async () => {
-  await renderApp();
+  const { files } = await renderApp();
+  const pickTextFile = jest.spyOn(files, 'pickTextFile');
 
   await pressWithoutFrame('Import');
 
   expect(screen.getByText('Reading the file…')).toBeOnTheScreen();
+  expect(pickTextFile).not.toHaveBeenCalled();
 });

@@ -1,7 +1,10 @@
 import { LIMIT_MESSAGES } from '../rules/limits';
 import { useAppStore } from '../state/hooks';
-import type { ChangeOutcome, Refusal } from '../state/thunks/changeDomains';
-import type { DomainThunk } from '../state/thunks/domainThunks';
+import type {
+  ChangeOutcome,
+  Refusal,
+  DomainThunk,
+} from '../state/thunks/changeDomains';
 import {
   displayToast,
   displayWriteFailure,

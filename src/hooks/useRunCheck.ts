@@ -21,7 +21,7 @@ const OUTCOME_TOASTS: Partial<Record<Outcome, ToastContent>> = {
   writeFailed: { kind: 'error', message: 'Couldn’t save the check results' },
 };
 
-/** Dispatches a check thunk and tells the user if it could not do its job. */
+/** Dispatches a check thunk and shows the toast that `OUTCOME_TOASTS` has for its outcome. */
 export const useRunCheck = (): RunCheck => {
   const dispatch = useAppDispatch();
   return useCallback(

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { costInputSchema, formatCostInput } from './costInput';
 
-it.each([
+test.each([
   ['12.99', 12.99],
   ['12,99', 12.99],
   ['12.', 12],
@@ -17,7 +17,7 @@ it.each([
   expect(costInputSchema.parse(text)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['-1', 'Cost must be 0 or more'],
   ['1,500', 'Leave out the separator, or use two decimals'],
   ['1.299', 'Leave out the separator, or use two decimals'],
@@ -30,7 +30,7 @@ it.each([
   expect(costInputSchema.safeParse(text).error.issues[0].message).toBe(message);
 });
 
-it('reads back every cost that it formats', () => {
+test('reads back every cost that it formats', () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 1e11 }), hundredths => {
       const cost = hundredths / 100;

@@ -10,31 +10,31 @@ const MIXED_DOMAINS = [
   ...createCosts('USD', 1, 2),
 ];
 
-it('sums without floating-point error', () => {
+test('sums without floating-point error', () => {
   expect(sumCosts(createCosts('USD', 10.1, 20.2))[0].total).toBe(30.3);
 });
 
-it('excludes a missing cost from the average', () => {
+test('excludes a missing cost from the average', () => {
   expect(sumCosts(createCosts('USD', 10, null, 20))).toEqual([
     { currency: 'USD', total: 30, average: 15, domainCount: 2 },
   ]);
 });
 
-it('includes a cost of zero in the average', () => {
+test('includes a cost of zero in the average', () => {
   expect(sumCosts(createCosts('USD', 10, 0, 10))[0].average).toBe(6.67);
 });
 
-it('omits a currency whose domains have no cost', () => {
+test('omits a currency whose domains have no cost', () => {
   expect(sumCosts(createCosts('USD', null))).toEqual([]);
 });
 
-it('totals each currency separately, the most used first', () => {
+test('totals each currency separately, the most used first', () => {
   expect(formatCostTotals(sumCosts(MIXED_DOMAINS))).toBe(
     '3.00 USD · 5.00 EUR · 1,500 JPY',
   );
 });
 
-it('counts the currencies beyond maxCurrencyCount', () => {
+test('counts the currencies beyond maxCurrencyCount', () => {
   expect(formatCostTotals(sumCosts(MIXED_DOMAINS), 1)).toBe(
     '3.00 USD · 2 more',
   );

@@ -8,7 +8,7 @@ import {
 } from './domainEdits';
 
 describe('createRenewalEdit', () => {
-  it.each([
+  test.each([
     ['2027-12-31', 1, '2028-12-31'],
     ['2020-06-15', 10, '2030-06-15'],
     ['2028-02-29', 1, '2029-02-28'],
@@ -20,7 +20,7 @@ describe('createRenewalEdit', () => {
     expect(changes.expiryDate).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [undefined, 10],
     [0, 0],
     [null, null],
@@ -33,20 +33,20 @@ describe('createRenewalEdit', () => {
     expect(changes.renewalCost).toBe(expected);
   });
 
-  it('resumes the reminders of a domain that was left to expire', () => {
+  test('resumes the reminders of a domain that was left to expire', () => {
     expect(
       createRenewalEdit(1)(createDomain({ willRenew: false })).willRenew,
     ).toBe(true);
   });
 });
 
-it('adds only the tags that a domain lacks', () => {
+test('adds only the tags that a domain lacks', () => {
   expect(createAddTagsEdit(['b', 'a'])(createDomain({ tags: ['a'] }))).toEqual({
     tags: ['a', 'b'],
   });
 });
 
-it('adds no tag beyond the limit that stored records must meet', () => {
+test('adds no tag beyond the limit that stored records must meet', () => {
   const tags = range(100).map(String);
 
   expect(createAddTagsEdit(['extra'])(createDomain({ tags }))).toEqual({
@@ -54,13 +54,13 @@ it('adds no tag beyond the limit that stored records must meet', () => {
   });
 });
 
-it('removes one tag and keeps the others', () => {
+test('removes one tag and keeps the others', () => {
   expect(createRemoveTagEdit('a')(createDomain({ tags: ['a', 'b'] }))).toEqual({
     tags: ['b'],
   });
 });
 
-it('finds only expired auto-renewing domains that the user plans to renew', () => {
+test('finds only expired auto-renewing domains that the user plans to renew', () => {
   const unconfirmed = createDomain({
     autoRenew: true,
     expiryDate: '2027-01-08',

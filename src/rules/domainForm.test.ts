@@ -12,7 +12,7 @@ const listInvalidFields = ({ error }) => [
   ...new Set(error.issues.map(({ path }) => path[0])),
 ];
 
-it('starts a new domain in the default currency with both switches on', () => {
+test('starts a new domain in the default currency with both switches on', () => {
   expect(createFormValues(undefined, 'EUR')).toMatchObject({
     currency: 'EUR',
     category: 'General',
@@ -21,13 +21,13 @@ it('starts a new domain in the default currency with both switches on', () => {
   });
 });
 
-it('requires only the name and the expiry date', () => {
+test('requires only the name and the expiry date', () => {
   const result = submitValues(createFormValues(undefined, 'USD'));
 
   expect(listInvalidFields(result)).toEqual(['name', 'expiryDate']);
 });
 
-it.each([
+test.each([
   {},
   { name: 'bücher.de', registrar: 'INWX', registrationDate: '2020-02-29' },
   { renewalCost: 0, currency: 'JPY', tags: ['a,b'], notes: ' two\nlines ' },
@@ -44,7 +44,7 @@ it.each([
   expect(submitValues(createFormValues(fields, 'EUR')).data).toEqual(fields);
 });
 
-it('keeps tags that were typed but not confirmed', () => {
+test('keeps tags that were typed but not confirmed', () => {
   const { data } = submitValues({
     tags: ['shop'],
     tagInput: 'Client, SHOP;new ',
@@ -53,7 +53,7 @@ it('keeps tags that were typed but not confirmed', () => {
   expect(data.tags).toEqual(['shop', 'client', 'new']);
 });
 
-it.each([
+test.each([
   ['tagInput', { tagInput: 'a'.repeat(31) }],
   ['tags', { tags: range(100).map(String), tagInput: 'extra' }],
   ['renewalCost', { renewalCost: 'free' }],

@@ -1,13 +1,17 @@
+import pick from 'lodash/pick';
 import union from 'lodash/union';
 import * as z from 'zod';
 import type { Domain, DomainFields } from '../types/domain';
 import { costInputSchema, formatCostInput } from './costInput';
+import { DEFAULT_FIELDS, FIELDS } from './domainFields';
 import { domainFieldsSchema } from './domainSchema';
 
-/** Converts typed text to tags. A comma or semicolon separates two tags. */
+export const TAG_SEPARATOR = /[,;]/;
+
+/** Converts typed text to tags. */
 export const tagInputSchema = z
   .string()
-  .transform((text): string[] => text.split(/[,;]/))
+  .transform((text): string[] => text.split(TAG_SEPARATOR))
   .pipe(domainFieldsSchema.shape.tags.unwrap());
 
 export const domainFormSchema = z
@@ -28,19 +32,19 @@ export type DomainFormValues = z.input<typeof domainFormSchema>;
 export const createFormValues = (
   domain: Domain | undefined,
   defaultCurrency: string,
-): DomainFormValues => ({
-  name: domain?.name ?? '',
-  registrar: domain?.registrar ?? '',
-  registrationDate: domain?.registrationDate ?? null,
-  expiryDate: domain?.expiryDate ?? '',
-  renewalCost: formatCostInput(domain?.renewalCost ?? null),
-  currency: domain?.currency ?? defaultCurrency,
-  category: domain?.category ?? 'General',
-  tags: domain?.tags ?? [],
-  tagInput: '',
-  notes: domain?.notes ?? '',
-  autoRenew: domain?.autoRenew ?? false,
-  whoisPrivacy: domain?.whoisPrivacy ?? false,
-  willRenew: domain?.willRenew ?? true,
-  statusCheckEnabled: domain?.statusCheckEnabled ?? true,
-});
+): DomainFormValues => {
+  const fields = domain
+    ? pick(domain, FIELDS)
+    : {
+        ...DEFAULT_FIELDS,
+        name: '',
+        expiryDate: '',
+        currency: defaultCurrency,
+      };
+  return {
+    ...fields,
+    registrar: fields.registrar ?? '',
+    renewalCost: formatCostInput(fields.renewalCost),
+    tagInput: '',
+  };
+};

@@ -10,7 +10,7 @@ const REQUIRED_FIELDS = {
 const parseFields = overrides =>
   domainFieldsSchema.safeParse({ ...REQUIRED_FIELDS, ...overrides });
 
-it('gives each omitted optional field its default', () => {
+test('gives each omitted optional field its default', () => {
   expect(parseFields({}).data).toEqual({
     ...REQUIRED_FIELDS,
     registrar: null,
@@ -26,7 +26,7 @@ it('gives each omitted optional field its default', () => {
   });
 });
 
-it.each([
+test.each([
   ['name', ' https://www.EXAMPLE.com/path ', 'example.com'],
   ['registrar', ' Porkbun ', 'Porkbun'],
   ['registrar', '  ', null],
@@ -39,7 +39,7 @@ it.each([
   expect(parseFields({ [field]: input }).data[field]).toEqual(expected);
 });
 
-it.each([
+test.each([
   ['a cost of 0', { renewalCost: 0 }],
   ['registration on the expiry date', { registrationDate: '2027-05-01' }],
   ['a leap day', { expiryDate: '2028-02-29' }],
@@ -51,7 +51,7 @@ it.each([
   expect(parseFields(fields).data).toMatchObject(fields);
 });
 
-it.each([
+test.each([
   ['name', 'blank', ' ', 'Enter a domain name'],
   [
     'name',

@@ -4,6 +4,7 @@ import { CATEGORIES } from '../types/domain';
 import type { Domain, DomainFields } from '../types/domain';
 import { formatInteger } from '../utils/formatNumber';
 import { MIN_DATE } from '../utils/isoDate';
+import { DEFAULT_FIELDS } from './domainFields';
 import { parseDomainName } from './domainName';
 
 const MAX_NOTES_LENGTH = 5000;
@@ -62,36 +63,40 @@ export const domainFieldsSchema = z
       )
       .nullable()
       .overwrite(registrar => registrar || null)
-      .default(null),
+      .default(DEFAULT_FIELDS.registrar),
     registrationDate: createDateSchema('Registration date is not a valid date')
       .nullable()
-      .default(null),
+      .default(DEFAULT_FIELDS.registrationDate),
     expiryDate: createDateSchema('Choose an expiry date'),
-    renewalCost: costSchema.nullable().default(null),
+    renewalCost: costSchema.nullable().default(DEFAULT_FIELDS.renewalCost),
     currency: currencySchema,
     category: z
       .enum(CATEGORIES, 'Category is not one of Dotkeep’s')
-      .default('General'),
+      .default(DEFAULT_FIELDS.category),
     tags: z
       .array(tagSchema, 'Tags must be a list')
       .overwrite(tags => uniq(tags.filter(Boolean)))
       .max(MAX_TAG_COUNT, TAG_COUNT_MESSAGE)
-      .default([]),
+      .default(DEFAULT_FIELDS.tags),
     notes: z
       .string('Notes must be text')
       .max(
         MAX_NOTES_LENGTH,
         `Notes can have at most ${formatInteger(MAX_NOTES_LENGTH)} characters`,
       )
-      .default(''),
-    autoRenew: z.boolean('Auto-renew must be true or false').default(false),
+      .default(DEFAULT_FIELDS.notes),
+    autoRenew: z
+      .boolean('Auto-renew must be true or false')
+      .default(DEFAULT_FIELDS.autoRenew),
     whoisPrivacy: z
       .boolean('WHOIS privacy must be true or false')
-      .default(false),
-    willRenew: z.boolean('Plan to renew must be true or false').default(true),
+      .default(DEFAULT_FIELDS.whoisPrivacy),
+    willRenew: z
+      .boolean('Plan to renew must be true or false')
+      .default(DEFAULT_FIELDS.willRenew),
     statusCheckEnabled: z
       .boolean('Check website must be true or false')
-      .default(true),
+      .default(DEFAULT_FIELDS.statusCheckEnabled),
   })
   .refine(
     ({ registrationDate, expiryDate }) =>

@@ -7,7 +7,7 @@ import {
 
 const TODAY = '2027-01-09';
 
-it.each([
+test.each([
   ['2027-01-09', 0],
   ['2027-01-08', -1],
   ['2027-02-18', 40],
@@ -16,7 +16,7 @@ it.each([
   expect(getDaysLeft(expiryDate, TODAY)).toBe(expected);
 });
 
-it.each([
+test.each([
   [-1, 'expired'],
   [0, 'expiringSoon'],
   [30, 'expiringSoon'],
@@ -25,7 +25,7 @@ it.each([
   expect(getExpiryState(daysLeft)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['expired', '1900-01-01', '2027-01-08'],
   ['expiringSoon', '2027-01-09', '2027-02-08'],
   ['active', '2027-02-09', '9999-12-31'],
@@ -33,7 +33,7 @@ it.each([
   expect(getExpiryStateRange(state, TODAY)).toEqual({ start, end });
 });
 
-it.each([
+test.each([
   [1200, '1,200 days'],
   [1, '1 day'],
   [0, 'Today'],

@@ -1,6 +1,6 @@
 import { formatMoney } from './money';
 
-it.each([
+test.each([
   [12.99, 'USD', '12.99 USD'],
   [0, 'EUR', '0.00 EUR'],
   [1234567.5, 'GBP', '1,234,567.50 GBP'],

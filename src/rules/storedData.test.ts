@@ -8,11 +8,11 @@ import {
 } from './storedData';
 
 describe('parseStoredDomains', () => {
-  it.each(['', '[{"id":', 'null', '{}'])('rejects the text %p', text => {
+  test.each(['', '[{"id":', 'null', '{}'])('rejects the text %p', text => {
     expect(parseStoredDomains(text)).toBeNull();
   });
 
-  it('rejects the whole list if one record is invalid', () => {
+  test('rejects the whole list if one record is invalid', () => {
     const domains = [
       createDomain(),
       createDomain({ expiryDate: '2027-02-30' }),
@@ -34,17 +34,20 @@ describe('parseStoredSettings', () => {
     lastBackupAt: '2027-01-01T00:00:00.000Z',
   };
 
-  it.each([undefined, '{', 'null', '{}'])('uses the defaults for %p', text => {
-    expect(parseStoredSettings(text)).toMatchObject({
-      leadDays: [30, 15, 5, 1],
-      reminderTime: '09:00',
-      autoCheckOnLaunch: false,
-      showResponseTime: true,
-      statusCacheMinutes: 5,
-    });
-  });
+  test.each([undefined, '{', 'null', '{}'])(
+    'uses the defaults for %p',
+    text => {
+      expect(parseStoredSettings(text)).toMatchObject({
+        leadDays: [30, 15, 5, 1],
+        reminderTime: '09:00',
+        autoCheckOnLaunch: false,
+        showResponseTime: true,
+        statusCacheMinutes: 5,
+      });
+    },
+  );
 
-  it.each([
+  test.each([
     ['leadDays', [0]],
     ['leadDays', [366]],
     ['leadDays', [1.5]],
@@ -64,18 +67,18 @@ describe('parseStoredSettings', () => {
     });
   });
 
-  it('sorts and deduplicates the lead days', () => {
+  test('sorts and deduplicates the lead days', () => {
     expect(parseStoredSettings('{"leadDays":[1,365,1]}').leadDays).toEqual([
       365, 1,
     ]);
   });
 
-  it('keeps an empty list of lead days', () => {
+  test('keeps an empty list of lead days', () => {
     expect(parseStoredSettings('{"leadDays":[]}').leadDays).toEqual([]);
   });
 });
 
-it.each([undefined, '[', '[{"domainId":1}]'])(
+test.each([undefined, '[', '[{"domainId":1}]'])(
   'discards derived data stored as %p',
   text => {
     expect(parseStoredStatusResults(text)).toEqual([]);

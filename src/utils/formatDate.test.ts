@@ -2,11 +2,11 @@ import { formatDateTime, formatElapsedTime } from './formatDate';
 
 const NOW = new Date(2027, 0, 9, 18, 5);
 
-it('formats an instant in 24-hour local time', () => {
+test('formats an instant in 24-hour local time', () => {
   expect(formatDateTime(NOW.toISOString())).toBe('9 Jan 2027, 18:05');
 });
 
-it.each([
+test.each([
   [-30, 'just now'],
   [59, 'just now'],
   [300, '5 minutes ago'],

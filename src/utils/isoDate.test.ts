@@ -1,6 +1,6 @@
 import { addDays, toIsoDate, toLocalInstant } from './isoDate';
 
-it.each([
+test.each([
   ['2027-12-31', 1, '2028-01-01'],
   ['2028-03-01', -1, '2028-02-29'],
   ['9999-12-30', 30, '9999-12-31'],
@@ -8,6 +8,6 @@ it.each([
   expect(addDays(date, dayCount)).toBe(expected);
 });
 
-it.each(['00:00', '23:59'])('keeps the local calendar day at %s', time => {
+test.each(['00:00', '23:59'])('keeps the local calendar day at %s', time => {
   expect(toIsoDate(toLocalInstant('2027-03-01', time))).toBe('2027-03-01');
 });

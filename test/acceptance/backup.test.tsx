@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createDomain } from '../../dev/sampleData/createDomain';
 import { createSamplePortfolio } from '../../dev/sampleData/samplePortfolio';
+import { formatBackup } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
 import { installFakeClock, readStoredValue } from '../helpers/testServices';
 import {
@@ -33,10 +34,7 @@ test('11. Skip keeps a duplicate and Replace overwrites it', async () => {
   const services = await renderApp({
     domains: [createDomain({ renewalCost: 10 })],
   });
-  const text = JSON.stringify({
-    formatVersion: 1,
-    domains: [createDomain({ renewalCost: 20 })],
-  });
+  const text = formatBackup(createDomain({ renewalCost: 20 }));
   await pressButton('Settings');
 
   await pickJsonFile(services, text);

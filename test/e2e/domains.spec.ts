@@ -47,6 +47,24 @@ test('a long press selects the row', async ({ app }) => {
   await expect(app.getRow('harborcoffee.com')).toBeChecked();
 });
 
+test('a tap selects a row in selection mode', async ({ app }) => {
+  await app.openScenario('sample');
+  await app.pressButtons('More actions', 'Select');
+
+  await app.getRow('harborcoffee.com').click();
+
+  await expect(app.getRow('harborcoffee.com')).toBeChecked();
+});
+
+test('a tap opens a row after selection mode ends', async ({ app }) => {
+  await app.openScenario('sample');
+  await app.pressButtons('More actions', 'Select', 'Done');
+
+  await app.getRow('harborcoffee.com').click();
+
+  await expect(app.getControl('heading', 'harborcoffee.com')).toBeVisible();
+});
+
 test('dragging a sheet down closes it', async ({ app, page }) => {
   await app.openScenario('sample');
   await app.pressButtons('Sort');

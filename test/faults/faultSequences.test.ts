@@ -14,7 +14,6 @@ import { createModel, MODEL_HANDLERS } from './model';
 import { THUNK_CREATORS } from './operationThunks';
 import { stepArbitrary } from './stepArbitrary';
 
-// For a long run: FAULT_RUN_COUNT=10000 FAULT_SEED=2 npx jest test/faults
 const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 200);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const TIMEOUT_MS = 120_000 + RUN_COUNT * 1000;
@@ -133,7 +132,7 @@ const runSequence = async steps => {
   await relaunchApp(context);
 };
 
-it(
+test(
   `keeps exactly the acknowledged changes and their reminders in ${RUN_COUNT} sequences with faults`,
   async () => {
     const steps = fc.array(stepArbitrary, {

@@ -1,3 +1,4 @@
+import { createImportOptions } from '../../dev/sampleData/importOptions';
 import { createRenewalEdit } from '../../src/rules/domainEdits';
 import { parseJsonImport } from '../../src/rules/import/jsonImport';
 import {
@@ -6,13 +7,10 @@ import {
   saveDomain,
   undoEdit,
 } from '../../src/state/thunks/domainThunks';
-import {
-  getImportOptions,
-  importDomains,
-} from '../../src/state/thunks/importThunks';
+import { importDomains } from '../../src/state/thunks/importThunks';
 import { changeSettings } from '../../src/state/thunks/settingsThunks';
 import { checkAllDomains } from '../../src/state/thunks/statusThunks';
-import { createFields, listIds } from '../helpers/records';
+import { formatBackup, createFields, listIds } from '../helpers/records';
 
 /** Creates the thunk that performs each type of operation on the real store. */
 export const THUNK_CREATORS = {
@@ -27,9 +25,12 @@ export const THUNK_CREATORS = {
   undo: ({ lastEdit }) => undoEdit(lastEdit.undoLog),
   import:
     ({ records, policy }) =>
-    dispatch => {
-      const text = JSON.stringify({ formatVersion: 1, domains: records });
-      const parsed = parseJsonImport(text, dispatch(getImportOptions()));
+    (dispatch, getState) => {
+      const text = formatBackup(...records);
+      const parsed = parseJsonImport(
+        text,
+        createImportOptions(getState().settings.defaultCurrency),
+      );
       return dispatch(importDomains(parsed, policy));
     },
   changeSettings:

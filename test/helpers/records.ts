@@ -28,3 +28,6 @@ export const createResult = (overrides = {}) => ({
 export const listIds = records => records.map(({ id }) => id);
 
 export const listNames = domains => domains.map(({ name }) => name);
+
+export const formatBackup = (...domains) =>
+  JSON.stringify({ formatVersion: 1, domains });

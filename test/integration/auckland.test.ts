@@ -9,17 +9,17 @@ import { installFakeClock, NOW } from '../helpers/testServices';
 
 installFakeClock();
 
-it('runs thirteen hours ahead of UTC', () => {
+test('runs thirteen hours ahead of UTC', () => {
   expect(NOW.toISOString()).toBe('2027-01-08T21:00:00.000Z');
 });
 
-it('takes today from the local calendar', async () => {
+test('takes today from the local calendar', async () => {
   const { getState } = await launchWithData();
 
   expect(selectToday(getState())).toBe('2027-01-09');
 });
 
-it('fires a reminder at 09:00 local time', async () => {
+test('fires a reminder at 09:00 local time', async () => {
   const { notifier } = await launchWithData({
     domains: [createDomain({ expiryDate: '2027-03-10' })],
     settings: { leadDays: [1] },

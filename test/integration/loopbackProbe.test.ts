@@ -55,7 +55,7 @@ const probeServerWithoutHead = handleGet =>
 
 const listMethods = () => requests.map(({ method }) => method);
 
-it.each([200, 304])('accepts %i to HEAD', async httpCode => {
+test.each([200, 304])('accepts %i to HEAD', async httpCode => {
   const result = await probeServer((_, response) =>
     response.writeHead(httpCode).end(),
   );
@@ -68,7 +68,7 @@ it.each([200, 304])('accepts %i to HEAD', async httpCode => {
   expect(listMethods()).toEqual(['HEAD']);
 });
 
-it('sends headers that bypass HTTP caches', async () => {
+test('sends headers that bypass HTTP caches', async () => {
   await probeServer((_, response) => response.end());
 
   expect(requests[0].headers).toMatchObject({
@@ -77,7 +77,7 @@ it('sends headers that bypass HTTP caches', async () => {
   });
 });
 
-it.each([200, 503])('reports %i to GET after 405 to HEAD', async httpCode => {
+test.each([200, 503])('reports %i to GET after 405 to HEAD', async httpCode => {
   const result = await probeServerWithoutHead(response =>
     response.writeHead(httpCode).end('body'),
   );
@@ -86,7 +86,7 @@ it.each([200, 503])('reports %i to GET after 405 to HEAD', async httpCode => {
   expect(listMethods()).toEqual(['HEAD', 'GET']);
 });
 
-it('falls back to GET when the server resets HEAD', async () => {
+test('falls back to GET when the server resets HEAD', async () => {
   const result = await probeServer(({ method, socket }, response) =>
     method === 'HEAD' ? socket.resetAndDestroy() : response.end(),
   );
@@ -97,21 +97,21 @@ it('falls back to GET when the server resets HEAD', async () => {
   });
 });
 
-it('reports a server that resets every connection as unreachable', async () => {
+test('reports a server that resets every connection as unreachable', async () => {
   expect(await probeServer(({ socket }) => socket.resetAndDestroy())).toBe(
     'unreachable',
   );
   expect(requests).toHaveLength(8);
 });
 
-it('times out on each variant of a server that never responds', async () => {
+test('times out on each variant of a server that never responds', async () => {
   expect(await probeServer(() => jest.advanceTimersByTime(8000))).toBe(
     'unreachable',
   );
   expect(listMethods()).toEqual(['HEAD', 'GET', 'GET', 'GET']);
 });
 
-it('closes the connection at the first bytes of an endless body', async () => {
+test('closes the connection at the first bytes of an endless body', async () => {
   let connectionClosed;
   const result = await probeServerWithoutHead(response => {
     connectionClosed = once(response, 'close');
@@ -124,7 +124,7 @@ it('closes the connection at the first bytes of an endless body', async () => {
   await expect(connectionClosed).resolves.toEqual([]);
 });
 
-it('follows a redirect and reports its target', async () => {
+test('follows a redirect and reports its target', async () => {
   const location = 'https://parked.test/offer';
   const result = await probeServer(({ headers }, response) =>
     headers.host === 'site.test'

@@ -23,11 +23,11 @@ const MARCH_DOMAIN = createDomain({ expiryDate: '2027-03-01' });
 
 installFakeClock();
 
-it('runs eight hours behind UTC', () => {
+test('runs eight hours behind UTC', () => {
   expect(NOW.toISOString()).toBe('2027-01-09T18:00:00.000Z');
 });
 
-it.each([
+test.each([
   ['2027-03-14T12:00', '2027-03-15'],
   ['2027-11-07T00:00', '2027-11-08'],
   ['2027-03-14T23:59', '2027-03-15'],
@@ -38,7 +38,7 @@ it.each([
   },
 );
 
-it('keeps a date that is saved, reopened and saved again', async () => {
+test('keeps a date that is saved, reopened and saved again', async () => {
   const services = createTestServices();
   const submitForm = domain =>
     domainFormSchema.parse(createFormValues(domain, 'USD'));
@@ -55,21 +55,21 @@ it('keeps a date that is saved, reopened and saved again', async () => {
   ]);
 });
 
-it('counts 1 March in March', () => {
+test('counts 1 March in March', () => {
   const { months } = computeStatistics([MARCH_DOMAIN], '2027-01-01').timeline;
 
   expect(months[2]).toMatchObject({ label: 'March 2027', count: 1 });
 });
 
-it('displays the stored calendar day', () => {
+test('displays the stored calendar day', () => {
   expect(formatDate('2027-03-01')).toBe('1 Mar 2027');
 });
 
-it('renews to the same calendar day', () => {
+test('renews to the same calendar day', () => {
   expect(createRenewalEdit(1)(MARCH_DOMAIN).expiryDate).toBe('2028-03-01');
 });
 
-it.each([
+test.each([
   [
     'before the clocks change',
     '2027-03-14',

@@ -26,7 +26,7 @@ describe('the small fixture', () => {
     smallFixture.domains,
   );
 
-  it('opens with every field of every domain', async () => {
+  test('opens with every field of every domain', async () => {
     expect((await openFixture(smallFixture)).domains).toMatchObject([
       complete,
       switchedOff,
@@ -34,7 +34,7 @@ describe('the small fixture', () => {
     ]);
   });
 
-  it('turns on both switches of a record that lacks them', async () => {
+  test('turns on both switches of a record that lacks them', async () => {
     const { domains } = await openFixture(smallFixture);
 
     expect(withoutSwitches).not.toHaveProperty('willRenew');
@@ -44,13 +44,13 @@ describe('the small fixture', () => {
     });
   });
 
-  it('opens with its settings', async () => {
+  test('opens with its settings', async () => {
     expect((await openFixture(smallFixture)).settings).toMatchObject(
       JSON.parse(smallFixture.settings),
     );
   });
 
-  it('opens with its status results', async () => {
+  test('opens with its status results', async () => {
     const { status } = await openFixture(smallFixture);
 
     expect(listStatusResults(status)).toMatchObject(
@@ -58,7 +58,7 @@ describe('the small fixture', () => {
     );
   });
 
-  it('uses its reminder records to keep an overdue alarm', async () => {
+  test('uses its reminder records to keep an overdue alarm', async () => {
     const [{ notificationId: id, fireAt }] = JSON.parse(smallFixture.reminders);
     services.notifier.pending.set(id, { id, fireAt: new Date(fireAt) });
     // 13 hours later, the reminder time has passed in every time zone.
@@ -70,7 +70,7 @@ describe('the small fixture', () => {
   });
 });
 
-it('the split fixture opens with every record and its full notes', async () => {
+test('the split fixture opens with every record and its full notes', async () => {
   const { domains } = await openFixture(splitFixture);
 
   expect(splitFixture.domains).toMatch(/^chunks:2:/);

@@ -7,7 +7,7 @@ import { installFakeClock } from '../helpers/testServices';
 
 installFakeClock();
 
-it('announces each of 800 domains before it expires while the app stays closed for a year', async () => {
+test('announces each of 800 domains before it expires while the app stays closed for a year', async () => {
   const domains = generatePortfolio(800);
   const { notifier, getState } = await launchWithData({ domains });
   const announcedDomains = new Set();

@@ -1,11 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
+import {
+  installAndroidPlatform,
+  pressAndroidBack,
+} from '../../../test/helpers/androidPlatform';
 import { launchApp, renderDomains } from '../../../test/helpers/renderApp';
 import { installFakeClock } from '../../../test/helpers/testServices';
 import {
   getRowNames,
-  installAndroidPlatform,
   longPressRow,
-  pressAndroidBack,
   pressButton,
   queryHeading,
   runRowAction,

@@ -1,10 +1,12 @@
 import { ScrollView } from 'react-native';
+import {
+  installAndroidPlatform,
+  pressAndroidBack,
+} from '../../../test/helpers/androidPlatform';
 import { renderDomains } from '../../../test/helpers/renderApp';
 import { installFakeClock } from '../../../test/helpers/testServices';
 import {
   getButton,
-  installAndroidPlatform,
-  pressAndroidBack,
   pressButton,
   queryHeading,
 } from '../../../test/helpers/userActions';

@@ -1,8 +1,9 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { layout, useLayoutSize } from '../../theme/layout';
+import { layout } from '../../theme/layout';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/spacing';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 import { HorizontalBar } from './HorizontalBar';
@@ -12,7 +13,7 @@ export interface Bar {
   value: number;
   valueText: string;
   /** `valueText` with its unit, for screen readers. */
-  spokenValue: string;
+  accessibilityValueText: string;
   color: ColorName;
   onPress: () => void;
 }
@@ -32,7 +33,7 @@ export const BarList: FC<Props> = ({ bars }) => {
       {bars.map((bar, index) => (
         <AppPressable
           key={index}
-          label={`${bar.label}, ${bar.spokenValue}`}
+          label={`${bar.label}, ${bar.accessibilityValueText}`}
           onPress={bar.onPress}
           style={styles.item}
         >

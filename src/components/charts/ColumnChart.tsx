@@ -30,14 +30,14 @@ export const ColumnChart: FC<Props> = ({ columns }) => {
           label,
           value,
           valueText,
-          spokenValue,
+          accessibilityValueText,
           color,
           axisIcon,
           onPress,
         }) => (
           <AppPressable
             key={label}
-            label={`${label}, ${spokenValue}`}
+            label={`${label}, ${accessibilityValueText}`}
             onPress={onPress}
             style={styles.item}
           >

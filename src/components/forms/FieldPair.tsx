@@ -1,8 +1,9 @@
 import { Children } from 'react';
 import type { FC, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, useLayoutSize } from '../../theme/layout';
+import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/spacing';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 
 /** Two fields side by side, or stacked where they would not fit. */
 export const FieldPair: FC<PropsWithChildren> = ({ children }) => {

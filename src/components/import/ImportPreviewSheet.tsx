@@ -5,8 +5,8 @@ import { useMemo, useState } from 'react';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { resolveDuplicate } from '../../rules/import/importPlan';
-import { useLayoutSize } from '../../theme/layout';
 import { spacing } from '../../theme/spacing';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import type {
   DuplicatePolicy,
   ImportEntry,

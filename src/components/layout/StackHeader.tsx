@@ -1,9 +1,10 @@
 import type { FC, ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, useLayoutSize } from '../../theme/layout';
+import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { TextButton } from '../ui/TextButton';

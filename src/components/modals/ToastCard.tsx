@@ -1,10 +1,11 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Accent } from '../../theme/colors';
-import { layout, useLayoutSize } from '../../theme/layout';
+import { layout } from '../../theme/layout';
 import { shadows } from '../../theme/shadows';
 import { radii, spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/themes';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import type { ToastContent } from '../../utils/toast';
 import { AppText } from '../ui/AppText';
 import type { IconName } from '../ui/Icon';

@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { installAndroidPlatform } from '../../../test/helpers/androidPlatform';
 import { installFakeClock } from '../../../test/helpers/testServices';
-import { installAndroidPlatform } from '../../../test/helpers/userActions';
 import { ToastHost } from './ToastHost';
 
 installFakeClock();

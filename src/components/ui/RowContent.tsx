@@ -1,8 +1,9 @@
 import type { FC, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Accent } from '../../theme/colors';
-import { layout, useLayoutSize } from '../../theme/layout';
+import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/spacing';
+import { useLayoutSize } from '../../theme/useLayoutSize';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';

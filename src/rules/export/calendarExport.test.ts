@@ -17,7 +17,7 @@ const exportEvents = (fields, now) =>
     .getAllSubcomponents('vevent')
     .map(component => new ICAL.Event(component));
 
-it('writes an all-day event on the expiry date', () => {
+test('writes an all-day event on the expiry date', () => {
   const [{ summary, startDate, endDate }] = exportEvents();
   expect([summary, `${startDate}`, `${endDate}`]).toEqual([
     'example.com expires',
@@ -26,26 +26,26 @@ it('writes an all-day event on the expiry date', () => {
   ]);
 });
 
-it('sets an alarm at the reminder time on each lead day', () => {
+test('sets an alarm at the reminder time on each lead day', () => {
   expect(exportCalendar().match(/TRIGGER.*/g)).toEqual([
     'TRIGGER:-P29DT14H30M',
     'TRIGGER:-PT14H30M',
   ]);
 });
 
-it('keeps the UID in a later export of the renewed domain', () => {
+test('keeps the UID in a later export of the renewed domain', () => {
   expect(exportEvents({ expiryDate: '2028-03-04' }, LATER)[0].uid).toBe(
     exportEvents()[0].uid,
   );
 });
 
-it('raises the sequence number in a later export', () => {
+test('raises the sequence number in a later export', () => {
   expect(exportEvents({}, LATER)[0].sequence).toBeGreaterThan(
     exportEvents()[0].sequence,
   );
 });
 
-it.each([
+test.each([
   [{ willRenew: false }, 0],
   [{ expiryDate: '2027-01-08' }, 0],
   [{ expiryDate: '2027-01-09' }, 1],
@@ -53,13 +53,13 @@ it.each([
   expect(exportEvents(fields)).toHaveLength(eventCount);
 });
 
-it('keeps iCalendar syntax in a registrar as text', () => {
+test('keeps iCalendar syntax in a registrar as text', () => {
   expect(
     exportEvents({ registrar: 'A;B,C\\n\r\nEND:VEVENT' })[0].description,
   ).toBe('Registrar: A;B,C\\n END:VEVENT\nCost: 12.99 USD\nAuto-renew: on');
 });
 
-it('folds lines at 75 octets', () => {
+test('folds lines at 75 octets', () => {
   const lines = exportCalendar({ registrar: 'aü'.repeat(100) }).split('\r\n');
   expect(Math.max(...lines.map(line => Buffer.byteLength(line)))).toBe(75);
 });

@@ -7,7 +7,7 @@ const exportRow = fields =>
     header: true,
   }).data[0];
 
-it('writes a byte order mark, one header row and RFC 4180 rows', () => {
+test('writes a byte order mark, one header row and RFC 4180 rows', () => {
   expect(formatCsvExport(exportFile.domains.slice(0, 2)).split('\r\n')).toEqual(
     [
       '\ufeffDomain name,Registrar,Registration date,Expiry date,Cost,Currency,Category,Tags,Notes,Auto-renew,WHOIS privacy,Plan to renew,Check website',
@@ -18,14 +18,14 @@ it('writes a byte order mark, one header row and RFC 4180 rows', () => {
   );
 });
 
-it.each(['=1+1', '=1+1\nx', '+1', '-1', '@SUM(A1)', ' =1+1', '\tx', '\rx'])(
+test.each(['=1+1', '=1+1\nx', '+1', '-1', '@SUM(A1)', ' =1+1', '\tx', '\rx'])(
   'keeps the note %j as text',
   notes => {
     expect(exportRow({ notes }).Notes).toBe(`'${notes}`);
   },
 );
 
-it('keeps a formula in the registrar or the tags as text', () => {
+test('keeps a formula in the registrar or the tags as text', () => {
   expect(exportRow({ registrar: '=A1', tags: ['=a1', 'b'] })).toMatchObject({
     Registrar: "'=A1",
     Tags: "'=a1;b",

@@ -1,12 +1,7 @@
 import Papa from 'papaparse';
 import type { Domain, DomainFields } from '../../types/domain';
-import {
-  BYTE_ORDER_MARK,
-  escapeFormula,
-  FIELD_LABELS,
-  FIELDS,
-  joinTags,
-} from './csvFormat';
+import { FIELD_LABELS, FIELDS } from '../domainFields';
+import { BYTE_ORDER_MARK, escapeFormula, joinTags } from './csvFormat';
 
 const formatCell = (value: DomainFields[keyof DomainFields]): string | null => {
   switch (typeof value) {

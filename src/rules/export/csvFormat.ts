@@ -1,25 +1,6 @@
-import type { DomainFields } from '../../types/domain';
+import { FIELD_LABELS } from '../domainFields';
 
 export const BYTE_ORDER_MARK = '\ufeff';
-
-/** The CSV export's header, in column order. Import messages use the same labels. */
-export const FIELD_LABELS: Record<keyof DomainFields, string> = {
-  name: 'Domain name',
-  registrar: 'Registrar',
-  registrationDate: 'Registration date',
-  expiryDate: 'Expiry date',
-  renewalCost: 'Cost',
-  currency: 'Currency',
-  category: 'Category',
-  tags: 'Tags',
-  notes: 'Notes',
-  autoRenew: 'Auto-renew',
-  whoisPrivacy: 'WHOIS privacy',
-  willRenew: 'Plan to renew',
-  statusCheckEnabled: 'Check website',
-};
-
-export const FIELDS = Object.keys(FIELD_LABELS) as (keyof DomainFields)[];
 
 // Also matches text that is already escaped, which makes escaping reversible.
 const FORMULA_START = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;

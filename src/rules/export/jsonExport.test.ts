@@ -1,7 +1,7 @@
 import { readFileSync } from 'fs';
 import { formatJsonExport } from './jsonExport';
 
-it('writes the pretty-printed version 1 format', () => {
+test('writes the pretty-printed version 1 format', () => {
   const expected = readFileSync(
     require.resolve('../../../test/fixtures/export-v1.json'),
     'utf8',

@@ -33,7 +33,7 @@ describe.each(
     readFixture(fileName.replace('.csv', '.expected.json')),
   );
 
-  it.each([
+  test.each([
     ['as exported', text],
     ['with semicolons', Papa.unparse(rows, { delimiter: ';' })],
     ['with tabs', Papa.unparse(rows, { delimiter: '\t' })],
@@ -62,7 +62,7 @@ describe.each(
   });
 });
 
-it('restores the fields of arbitrary exported domains', () => {
+test('restores the fields of arbitrary exported domains', () => {
   fc.assert(
     fc.property(portfolioArbitrary, domains => {
       const { valid } = parseText(formatCsvExport(domains));
@@ -72,7 +72,7 @@ it('restores the fields of arbitrary exported domains', () => {
   );
 });
 
-it('restores an export that spans several parser chunks', () => {
+test('restores an export that spans several parser chunks', () => {
   const domains = fc
     .sample(portfolioArbitrary, { seed: 3, numRuns: 100 })
     .flat()
@@ -86,7 +86,7 @@ it('restores an export that spans several parser chunks', () => {
   );
 });
 
-it.each([
+test.each([
   'example.com 2027-03-04',
   'example.com, 4 March 2027',
   'example.com Mar 4, 2027',
@@ -112,13 +112,13 @@ it.each([
   });
 });
 
-it('lists a pasted line that holds two records as invalid', () => {
+test('lists a pasted line that holds two records as invalid', () => {
   const text =
     'a.example 2027-03-04\nb.example 2027-03-05 c.example 2028-03-06';
   expect(parseText(text).invalid).toMatchObject([{ name: 'b.example' }]);
 });
 
-it.each(['March 2027 $12', 'March 4 $27', '4 March - 15 EUR'])(
+test.each(['March 2027 $12', 'March 4 $27', '4 March - 15 EUR'])(
   'does not complete the pasted date %j with the price',
   text => {
     const { invalid } = parseText(`a.example 2027-03-04\nb.example ${text}`);
@@ -126,14 +126,14 @@ it.each(['March 2027 $12', 'March 4 $27', '4 March - 15 EUR'])(
   },
 );
 
-it('asks for the expiry date if no pasted line has a whole date', () => {
+test('asks for the expiry date if no pasted line has a whole date', () => {
   expect(parseText('a.example 4 March')).toMatchObject({
     kind: 'missingColumn',
     field: 'expiryDate',
   });
 });
 
-it.each([
+test.each([
   ['Auto-renew', 'DEFAULT'],
   ['Cost', 'TBD'],
   ['Cost', ' $ -   '],
@@ -147,7 +147,7 @@ it.each([
   expect(providedFields).toEqual([['name', 'expiryDate']]);
 });
 
-it.each(['NOTPRESENT', "Won't renew", 'None'])(
+test.each(['NOTPRESENT', "Won't renew", 'None'])(
   'reads the switch %j as off',
   cell => {
     const { valid } = parseText(
@@ -157,14 +157,14 @@ it.each(['NOTPRESENT', "Won't renew", 'None'])(
   },
 );
 
-it('reads the rows under a repeated header', () => {
+test('reads the rows under a repeated header', () => {
   const { valid } = parseText(
     'Domain,Expiry\na.example,2027-03-04\nDomain,Expiry\nb.example,2027-03-05',
   );
   expect(valid).toHaveLength(2);
 });
 
-it('reads pasted lines that use different separators', () => {
+test('reads pasted lines that use different separators', () => {
   const { valid } = parseText(
     'a.example 2027-03-04\nb.example, 5 March 2027\nc.example\tMar 6, 2027',
   );
@@ -175,7 +175,7 @@ it('reads pasted lines that use different separators', () => {
   ]);
 });
 
-it.each([
+test.each([
   ['b.example,soon,1,on,', 'Row 4: Expiry date “soon” is not recognised'],
   [
     'b.example,2027-02-30,1,on,',
@@ -201,7 +201,7 @@ it.each([
   });
 });
 
-it.each([
+test.each([
   ['a, b', ['a', 'b']],
   ["['a', 'b']", ['a', 'b']],
   ['a, b;c', ['a, b', 'c']],
@@ -213,7 +213,7 @@ it.each([
   ).toEqual(tags);
 });
 
-it('stores nothing from unmapped columns', () => {
+test('stores nothing from unmapped columns', () => {
   const { valid } = parseText(
     'Domain,Expiry,Auth code,Registrar password,Contact notes\na.example,2027-03-04,secret,secret,secret',
   );
@@ -221,7 +221,7 @@ it('stores nothing from unmapped columns', () => {
   expect(JSON.stringify(valid)).not.toContain('secret');
 });
 
-it('treats the names of Object.prototype members as ordinary text', () => {
+test('treats the names of Object.prototype members as ordinary text', () => {
   const { valid } = parseText(
     'Domain,Expiry,Registrar,Tags,__proto__\nconstructor.example,2027-03-04,__proto__,constructor|__proto__,x',
   );
@@ -238,14 +238,14 @@ describe('the column step', () => {
   const TEXT =
     'Domain,Expiry,,Registrar\na.example,2027-03-04,2029-01-01,Gandi\nb.example,2027-03-05,2029-01-02,';
 
-  it('receives labels and sample values', () => {
+  test('receives labels and sample values', () => {
     expect(parseText(TEXT).columns.slice(2)).toEqual([
       { label: 'Column 3', samples: ['2029-01-01', '2029-01-02'] },
       { label: 'Registrar', samples: ['Gandi'] },
     ]);
   });
 
-  it('replaces detection with its mapping', () => {
+  test('replaces detection with its mapping', () => {
     const { valid } = parseText(TEXT, { mapping: { name: 0, expiryDate: 2 } });
     expect(valid[0]).toMatchObject({
       expiryDate: '2029-01-01',
@@ -253,12 +253,12 @@ describe('the column step', () => {
     });
   });
 
-  it('sets the registrar only of rows that have none', () => {
+  test('sets the registrar only of rows that have none', () => {
     const { valid } = parseText(TEXT, { defaultRegistrar: 'Hover' });
     expect(valid.map(domain => domain.registrar)).toEqual(['Gandi', 'Hover']);
   });
 
-  it('is told which required column is missing', () => {
+  test('is told which required column is missing', () => {
     expect(parseText('Domain,Created\na.example,2020-03-04')).toMatchObject({
       kind: 'missingColumn',
       field: 'expiryDate',
@@ -267,7 +267,7 @@ describe('the column step', () => {
   });
 });
 
-it.each([
+test.each([
   ['a workbook', 'PK\u0003\u0004\u0014', 'save it as CSV UTF-8'],
   ['UTF-16', [...'a.example,2027-03-04'].join('\0'), 'save it as CSV UTF-8'],
   [

@@ -38,7 +38,7 @@ const getOutcome = (
 };
 
 /** The second half of `parseCsvImport`, to run again whenever `options` change. */
-export const importCsvTable = (
+export const parseCsvRecords = (
   table: CsvTable,
   options: CsvImportOptions,
 ): CsvTableResult => {
@@ -56,5 +56,5 @@ export const parseCsvImport = (
   options: CsvImportOptions,
 ): CsvImportResult => {
   const table = parseCsvTable(text);
-  return table.kind === 'refused' ? table : importCsvTable(table, options);
+  return table.kind === 'refused' ? table : parseCsvRecords(table, options);
 };

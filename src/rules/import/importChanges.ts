@@ -6,7 +6,7 @@ import type {
   OverwritePolicy,
 } from '../../types/import';
 import { formatDate } from '../../utils/formatDate';
-import { FIELD_LABELS, FIELDS } from '../export/csvFormat';
+import { FIELD_LABELS, FIELDS } from '../domainFields';
 import { formatMoney } from '../money';
 import { formatExcerpt } from './formatExcerpt';
 import { resolveDuplicate } from './importPlan';

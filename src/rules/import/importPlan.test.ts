@@ -36,7 +36,7 @@ const MIXED_BACKUP = parseBackup(
 );
 
 describe('classifyImport', () => {
-  it('separates new, duplicate and invalid records', () => {
+  test('separates new, duplicate and invalid records', () => {
     expect(classifyImport(PORTFOLIO, MIXED_BACKUP)).toMatchObject({
       newEntries: [{ domain: { name: 'new.example' } }],
       duplicateEntries: [{ existing: EXISTING, domain: { renewalCost: 20 } }],
@@ -44,7 +44,7 @@ describe('classifyImport', () => {
     });
   });
 
-  it('matches a punycode name to its Unicode spelling', () => {
+  test('matches a punycode name to its Unicode spelling', () => {
     const parsed = parseBackup({
       ...INTERNATIONAL,
       name: 'xn--bcher-kva.example',
@@ -56,7 +56,7 @@ describe('classifyImport', () => {
 });
 
 describe('mergeImport', () => {
-  it.each([
+  test.each([
     ['skip', { replacedCount: 0, skippedCount: 1 }],
     ['replace', { replacedCount: 1, skippedCount: 0 }],
     ['update', { replacedCount: 1, skippedCount: 0 }],
@@ -68,11 +68,11 @@ describe('mergeImport', () => {
     });
   });
 
-  it('leaves a skipped duplicate untouched', () => {
+  test('leaves a skipped duplicate untouched', () => {
     expect(mergeIntoPortfolio(MIXED_BACKUP, 'skip').domains[0]).toBe(EXISTING);
   });
 
-  it('replaces every field except the id', () => {
+  test('replaces every field except the id', () => {
     expect(mergeIntoPortfolio(MIXED_BACKUP, 'replace').domains[0]).toEqual({
       ...EXISTING,
       renewalCost: 20,
@@ -80,7 +80,7 @@ describe('mergeImport', () => {
     });
   });
 
-  it.each(['replace', 'update'])(
+  test.each(['replace', 'update'])(
     'keeps the identity of an equal record under the %s policy',
     policy => {
       expect(mergeIntoPortfolio(parseBackup(EXISTING), policy).domains[0]).toBe(
@@ -89,7 +89,7 @@ describe('mergeImport', () => {
     },
   );
 
-  it('gives a new id to a record whose id belongs to another name', () => {
+  test('gives a new id to a record whose id belongs to another name', () => {
     const { domains } = mergeIntoPortfolio(
       parseBackup({ ...EXISTING, name: 'new.example' }),
       'skip',
@@ -104,7 +104,27 @@ describe('the update policy', () => {
   const updateExisting = (header, row) =>
     mergeIntoPortfolio(parseRow(header, row), 'update').domains[0];
 
-  it('changes only the fields that the row provides', () => {
+  test('fills a missing registrar with the default', () => {
+    const { domains } = mergeImport(
+      [{ ...EXISTING, registrar: null }],
+      parseRow('Expiry', EXISTING.expiryDate),
+      'update',
+      OPTIONS,
+    );
+
+    expect(domains[0].registrar).toBe('Hover');
+  });
+
+  test('counts an unchanged duplicate as skipped', () => {
+    const { counts } = mergeIntoPortfolio(
+      parseRow('Expiry', EXISTING.expiryDate),
+      'update',
+    );
+
+    expect(counts).toMatchObject({ replacedCount: 0, skippedCount: 1 });
+  });
+
+  test('changes only the fields that the row provides', () => {
     expect(
       updateExisting('Expiry,Cost,Registrar,Privacy', '2028-03-04,20,,'),
     ).toEqual({
@@ -115,31 +135,31 @@ describe('the update policy', () => {
     });
   });
 
-  it('keeps the tags, notes and category', () => {
+  test('keeps the tags, notes and category', () => {
     expect(
       updateExisting('Expiry,Tags,Notes,Category', '2027-03-04,a,b,Blog'),
     ).toBe(EXISTING);
   });
 
-  it('takes the currency that comes with a cost', () => {
+  test('takes the currency that comes with a cost', () => {
     expect(updateExisting('Expiry,Cost', '2027-03-04,€20').currency).toBe(
       'EUR',
     );
   });
 
-  it('does not relabel the stored cost when the row has only a currency', () => {
+  test('does not relabel the stored cost when the row has only a currency', () => {
     expect(updateExisting('Expiry,Cost,Currency', '2027-03-04,,EUR')).toBe(
       EXISTING,
     );
   });
 
-  it('clears a stored registration date that is after the new expiry date', () => {
+  test('clears a stored registration date that is after the new expiry date', () => {
     expect(updateExisting('Expiry', '2010-03-04').registrationDate).toBeNull();
   });
 });
 
 describe('listImportChanges', () => {
-  it.each([
+  test.each([
     [{ renewalCost: 20 }, 'Cost 12.99 USD → 20.00 USD'],
     [{ renewalCost: 20, currency: 'EUR' }, 'Cost 12.99 USD → 20.00 EUR'],
     [{ currency: 'EUR' }, 'Currency USD → EUR'],
@@ -154,7 +174,7 @@ describe('listImportChanges', () => {
     ).toEqual([expected]);
   });
 
-  it('omits the fields that an update keeps', () => {
+  test('omits the fields that an update keeps', () => {
     expect(
       listChanges(parseRow('Expiry,Notes', '2028-03-04,x'), 'update'),
     ).toEqual(['Expiry date 4 Mar 2027 → 4 Mar 2028']);

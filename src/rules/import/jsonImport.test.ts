@@ -16,7 +16,7 @@ const BACKUP = JSON.stringify(exportFile, null, 2);
 const parseRecords = (...domains) =>
   parseJsonImport(JSON.stringify({ formatVersion: 1, domains }), OPTIONS);
 
-it.each([
+test.each([
   ['as exported', BACKUP],
   ['with a byte order mark', `\ufeff${BACKUP}`],
   ['with CRLF line endings', BACKUP.replaceAll('\n', '\r\n')],
@@ -33,7 +33,7 @@ it.each([
   expect(parseJsonImport(text, OPTIONS).valid).toEqual(exportFile.domains);
 });
 
-it('restores arbitrary exported domains', () => {
+test('restores arbitrary exported domains', () => {
   fc.assert(
     fc.property(portfolioArbitrary, domains => {
       const text = formatJsonExport(domains, OPTIONS.now);
@@ -43,7 +43,7 @@ it('restores arbitrary exported domains', () => {
   );
 });
 
-it.each([
+test.each([
   ['missing', RECORD],
   [
     'null',
@@ -76,11 +76,11 @@ it.each([
   ]);
 });
 
-it.each(['__proto__', 'constructor', '', 7])('replaces the id %p', id => {
+test.each(['__proto__', 'constructor', '', 7])('replaces the id %p', id => {
   expect(parseRecords({ ...RECORD, id }).valid[0].id).toMatch(/^[\da-f-]{36}$/);
 });
 
-it('replaces an id that an earlier record has', () => {
+test('replaces an id that an earlier record has', () => {
   const id = randomUUID();
   const { valid } = parseRecords(
     { ...RECORD, id },
@@ -89,7 +89,7 @@ it('replaces an id that an earlier record has', () => {
   expect(valid.map(domain => domain.id === id)).toEqual([true, false]);
 });
 
-it('replaces an invalid timestamp with the current time', () => {
+test('replaces an invalid timestamp with the current time', () => {
   const { valid } = parseRecords({
     ...RECORD,
     createdAt: '2027-02-30T00:00:00Z',
@@ -97,7 +97,7 @@ it('replaces an invalid timestamp with the current time', () => {
   expect(valid[0].createdAt).toBe('2027-01-09T12:00:00.000Z');
 });
 
-it('does not inherit fields from a "__proto__" key', () => {
+test('does not inherit fields from a "__proto__" key', () => {
   const record = JSON.parse(
     '{"name":"example.com","__proto__":{"expiryDate":"2027-03-04"}}',
   );
@@ -107,7 +107,7 @@ it('does not inherit fields from a "__proto__" key', () => {
 });
 
 describe('an invalid record', () => {
-  it.each([
+  test.each([
     [{ expiryDate: null }, 'Record 1 has no expiry date'],
     [{ expiryDate: '' }, 'Record 1 has no expiry date'],
     [{ expiryDate: 0 }, 'Record 1 has an invalid expiry date'],
@@ -128,7 +128,7 @@ describe('an invalid record', () => {
     });
   });
 
-  it.each([null, 7, 'example.com', [[]]])(
+  test.each([null, 7, 'example.com', [[]]])(
     '%j does not affect the next record',
     value => {
       expect(parseRecords(value, RECORD)).toMatchObject({
@@ -138,7 +138,7 @@ describe('an invalid record', () => {
     },
   );
 
-  it('is the later of two spellings of one name', () => {
+  test('is the later of two spellings of one name', () => {
     const { invalid } = parseRecords(
       { ...RECORD, name: 'bücher.de' },
       { ...RECORD, name: 'xn--bcher-kva.de' },
@@ -151,21 +151,21 @@ describe('an invalid record', () => {
     ]);
   });
 
-  it('is one with too many tags', () => {
+  test('is one with too many tags', () => {
     const tags = Array.from({ length: 101 }, (_, index) => `tag${index}`);
     expect(parseRecords({ ...RECORD, tags }).invalid[0].reason).toBe(
       'Record 1 has more than 100 tags',
     );
   });
 
-  it('has its name truncated', () => {
+  test('has its name truncated', () => {
     expect(
       parseRecords({ name: 'a'.repeat(9000) }).invalid[0].name,
     ).toHaveLength(60);
   });
 });
 
-it.each([
+test.each([
   ['empty text', ' \n', 'empty'],
   [
     'a CSV file',

@@ -50,7 +50,7 @@ const expectWellFormedResult = ({ kind, valid = [] }) => {
   expect(valid.map(domain => storedDomainSchema.parse(domain))).toEqual(valid);
 };
 
-it('parses arbitrary text to an ASCII hostname or null', () => {
+test('parses arbitrary text to an ASCII hostname or null', () => {
   fc.assert(
     fc.property(textArbitrary, text => {
       expect(parseDomainName(text)?.asciiName ?? '').toMatch(
@@ -61,7 +61,7 @@ it('parses arbitrary text to an ASCII hostname or null', () => {
   );
 });
 
-it('validates arbitrary JSON values in the fields of a record', () => {
+test('validates arbitrary JSON values in the fields of a record', () => {
   const [record] = exportFile.domains;
   const valueArbitrary = fc.oneof(
     fc.jsonValue(),
@@ -85,7 +85,7 @@ describe.each([
   ['JSON', parseJsonImport, formatJsonExport],
   ['CSV', parseCsvImport, formatCsvExport],
 ])('the %s importer', (_, parseImport, formatExport) => {
-  it('returns a result for arbitrary text', () => {
+  test('returns a result for arbitrary text', () => {
     fc.assert(
       fc.property(textArbitrary, text =>
         expectWellFormedResult(parseImport(text, OPTIONS)),
@@ -94,31 +94,31 @@ describe.each([
     );
   });
 
-  it('returns a result for an export truncated at any index', () => {
+  test('returns a result for an export truncated at any index', () => {
     const text = formatExport(exportFile.domains, OPTIONS.now);
     times(text.length, index =>
       expectWellFormedResult(parseImport(text.slice(0, index), OPTIONS)),
     );
   });
 
-  it('reads the maximum number of domains', () => {
+  test('reads the maximum number of domains', () => {
     const text = formatExport(createDomains(MAX_DOMAIN_COUNT), OPTIONS.now);
     expect(parseImport(text, OPTIONS).valid).toHaveLength(MAX_DOMAIN_COUNT);
   });
 
-  it('refuses one domain more than the maximum', () => {
+  test('refuses one domain more than the maximum', () => {
     const text = formatExport(createDomains(MAX_DOMAIN_COUNT + 1), OPTIONS.now);
     expect(parseImport(text, OPTIONS).reason).toContain('20,000 domains');
   });
 
-  it('refuses text over the file size limit', () => {
+  test('refuses text over the file size limit', () => {
     expect(
       parseImport('x'.repeat(MAX_FILE_BYTE_COUNT + 1), OPTIONS).reason,
     ).toContain('40 MB');
   });
 });
 
-it.each([
+test.each([
   ['empty records', '', '{},', '20,000 domains'],
   ['nested arrays', '', '[', 'nested too deeply'],
   ['nested objects', '', '{"a":"}","b":', 'nested too deeply'],
@@ -132,13 +132,13 @@ it.each([
   ).toContain(cause);
 });
 
-it('does not count the brackets in a JSON string as nesting', () => {
+test('does not count the brackets in a JSON string as nesting', () => {
   const domain = { ...exportFile.domains[0], notes: '[{'.repeat(1000) };
   const text = formatJsonExport([domain], OPTIONS.now);
   expect(parseJsonImport(text, OPTIONS).valid).toEqual([domain]);
 });
 
-it.each([
+test.each([
   ['commas', ',', '500,000 characters'],
   ['one cell', 'x', '500,000 characters'],
   ['quotes', '"', '500,000 characters'],

@@ -6,9 +6,9 @@ import type {
   ImportOptions,
   ParsedImport,
 } from '../../types/import';
+import { FIELD_LABELS, FIELDS } from '../domainFields';
 import { getAsciiName } from '../domainName';
 import { domainFieldsSchema, MAX_TAG_COUNT } from '../domainSchema';
-import { FIELD_LABELS, FIELDS } from '../export/csvFormat';
 import { formatExcerpt } from './formatExcerpt';
 
 export interface SourceRecord {
@@ -91,7 +91,10 @@ export const validateRecords = (
   const usedIds = new Set<string>();
   const importedAt = options.now.toISOString();
 
-  const addInvalid = ({ position, values }: SourceRecord, error: string) => {
+  const addInvalid = (
+    { position, values }: SourceRecord,
+    error: string,
+  ): void => {
     const name = typeof values.name === 'string' ? values.name : '';
     parsed.invalid.push({
       name: formatExcerpt(name) || 'No name',

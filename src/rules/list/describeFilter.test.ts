@@ -1,6 +1,6 @@
 import { describeFilter } from './describeFilter';
 
-it.each([
+test.each([
   ['subset', { label: 'From reminder', domainIds: [] }, 'From reminder'],
   ['status', 'Slow', 'Slow'],
   ['category', 'Expired', 'Category: Expired'],
@@ -11,7 +11,7 @@ it.each([
   expect(describeFilter({ [key]: value })).toEqual([{ key, label }]);
 });
 
-it('omits the expiry state and cleared criteria', () => {
+test('omits the expiry state and cleared criteria', () => {
   expect(describeFilter({ expiryState: 'expired', tag: undefined })).toEqual(
     [],
   );

@@ -23,7 +23,7 @@ const DOMAINS = [
 ].map(createDomain);
 const RESULTS = { a: createResult(), b: createResult({ status: 'Unknown' }) };
 
-it.each([
+test.each([
   [{ expiryState: 'expired' }, ['a']],
   [{ expiryState: 'expiringSoon' }, ['b', 'c']],
   [{ expiryState: 'active' }, ['d']],

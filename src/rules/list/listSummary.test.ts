@@ -3,7 +3,7 @@ import { summarizePortfolio, summarizeSubset } from './listSummary';
 
 const TODAY = '2027-01-09';
 
-it.each([
+test.each([
   [{ expiryDate: TODAY }, '2 domains · next renewal today'],
   [{ expiryDate: '2027-01-10' }, '2 domains · next renewal in 1 day'],
   [{ expiryDate: '2027-01-08' }, '2 domains · next renewal in 40 days'],
@@ -17,13 +17,13 @@ it.each([
   expect(summarizePortfolio(domains, TODAY)).toBe(expected);
 });
 
-it('gives only the count when no renewal is ahead', () => {
+test('gives only the count when no renewal is ahead', () => {
   expect(
     summarizePortfolio([createDomain({ expiryDate: '2020-01-01' })], TODAY),
   ).toBe('1 domain');
 });
 
-it.each([
+test.each([
   [[13.99, 27.98], '2 of 1,200 domains · 41.97 USD'],
   [[null], '1 of 1,200 domains'],
 ])('summarises a subset with the costs %j as %p', (costs, expected) => {

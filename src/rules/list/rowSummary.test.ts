@@ -9,7 +9,7 @@ const getSummary = (overrides, check = {}) =>
     { isChecking: false, showResponseTime: true, ...check },
   );
 
-it.each([
+test.each([
   ['Unknown', {}, {}],
   ['Check is off', { statusCheckEnabled: false }, {}],
   ['Checking…', {}, { result: createResult(), isChecking: true }],
@@ -24,7 +24,7 @@ it.each([
   expect(getSummary(overrides, check).statusText).toBe(expected);
 });
 
-it.each([
+test.each([
   [500, 'Error 500'],
   [403, null],
 ])('gives HTTP %i the error text %p', (httpCode, expected) => {
@@ -33,15 +33,15 @@ it.each([
   );
 });
 
-it('describes the whole row for a screen reader', () => {
-  const { spokenText } = getSummary({
+test('describes the whole row for a screen reader', () => {
+  const { accessibilityLabel } = getSummary({
     registrar: 'Porkbun',
     renewalCost: 0,
     autoRenew: true,
     willRenew: false,
   });
 
-  expect(spokenText).toBe(
+  expect(accessibilityLabel).toBe(
     'example.com, 40 days left, 18 Feb 2027, Porkbun, 0.00 USD, Unknown, auto-renew on, letting expire',
   );
 });

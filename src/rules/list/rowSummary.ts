@@ -3,7 +3,8 @@ import type { Status, StatusResult } from '../../types/status';
 import { formatDate } from '../../utils/formatDate';
 import { formatDaysLeft, getDaysLeft, getExpiryState } from '../expiry';
 import { formatMoney } from '../money';
-import { formatResponseTime, getStatus, hasServerError } from '../status';
+import { getStatus, hasServerError } from '../status';
+import { formatResponseTime } from '../statusText';
 
 interface CheckState {
   result: StatusResult | undefined;
@@ -21,7 +22,7 @@ export interface RowSummary {
   statusText: string;
   errorText: string | null;
   /** The whole row as one sentence, for screen readers. */
-  spokenText: string;
+  accessibilityLabel: string;
 }
 
 const formatStatus = (
@@ -76,6 +77,6 @@ export const summarizeRow = (
     status: check.isChecking ? null : getStatus(check.result),
     statusText,
     errorText,
-    spokenText: spokenParts.filter(Boolean).join(', '),
+    accessibilityLabel: spokenParts.filter(Boolean).join(', '),
   };
 };

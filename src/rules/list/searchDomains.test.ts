@@ -8,7 +8,7 @@ const searchIndex = createSearchIndex([
   createDomain({ name: 'xn--caf-dma.fr' }),
 ]);
 
-it.each([
+test.each([
   ['names and tags in index order', 'SHOP', ['shop.com', 'bücher.de']],
   ['part of a registrar', 'porkb', ['shop.com']],
   ['a Unicode name by its punycode', 'xn--bcher', ['bücher.de']],

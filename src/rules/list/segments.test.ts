@@ -10,13 +10,13 @@ const parseDomains = (field, values) =>
 const formatSegments = segments =>
   segments.map(({ label, count }) => `${label}: ${count}`);
 
-it('counts spellings of a registrar that differ in case as one', () => {
+test('counts spellings of a registrar that differ in case as one', () => {
   const domains = parseDomains('registrar', ['Porkbun', 'porkbun', 'PORKBUN ']);
 
   expect(formatSegments(groupByRegistrar(domains))).toEqual(['Porkbun: 3']);
 });
 
-it('counts domains without a registrar under their own label', () => {
+test('counts domains without a registrar under their own label', () => {
   const domains = parseDomains('registrar', ['null', null, '']);
 
   expect(formatSegments(groupByRegistrar(domains))).toEqual([
@@ -25,7 +25,7 @@ it('counts domains without a registrar under their own label', () => {
   ]);
 });
 
-it('orders segments by count, then by label', () => {
+test('orders segments by count, then by label', () => {
   const domains = parseDomains('category', [
     'General',
     'Personal',
@@ -40,7 +40,7 @@ it('orders segments by count, then by label', () => {
   ]);
 });
 
-it('counts tags named like object properties as ordinary text', () => {
+test('counts tags named like object properties as ordinary text', () => {
   const domains = parseDomains('tags', [
     ['__proto__', 'constructor'],
     ['constructor'],

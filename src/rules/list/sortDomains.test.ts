@@ -1,5 +1,9 @@
 import { createDomain } from '../../../dev/sampleData/createDomain';
-import { createResult, listIds } from '../../../test/helpers/records';
+import {
+  createResult,
+  listIds,
+  listNames,
+} from '../../../test/helpers/records';
 import { sortByName, sortDomains } from './sortDomains';
 
 // "a" lacks every optional value, and "b" ties with "d" on every field.
@@ -15,7 +19,7 @@ const RESULTS = {
   d: createResult({ status: 'Offline' }),
 };
 
-it.each([
+test.each([
   ['name', 'ascending', 'abcd'],
   ['name', 'descending', 'dcba'],
   ['expiryDate', 'ascending', 'cbda'],
@@ -38,3 +42,10 @@ it.each([
     expect(listIds(sorted).join('')).toBe(expectedOrder);
   },
 );
+
+test('sorts an accented letter beside its base letter', () => {
+  const names = ['bücher.de', 'buzz.com', 'école.fr', 'zebra.com'];
+  const domains = names.map(name => createDomain({ name })).reverse();
+
+  expect(listNames(sortByName(domains))).toEqual(names);
+});

@@ -32,9 +32,9 @@ export const findNotificationDomains = (
     return [];
   }
   const [, firstDate, lastDate = firstDate] = match;
-  const expiryRanges = leadDays.map(lead => ({
-    start: addDays(firstDate, lead),
-    end: addDays(lastDate, lead),
+  const expiryRanges = leadDays.map(leadDayCount => ({
+    start: addDays(firstDate, leadDayCount),
+    end: addDays(lastDate, leadDayCount),
   }));
   return domains.filter(
     domain =>

@@ -76,14 +76,19 @@ const listFireTimes = (plan, domain) =>
     .filter(({ domainIds }) => domainIds.includes(domain.id))
     .map(({ fireAt }) => Date.parse(fireAt));
 
-it('plans at most 64 notifications, with distinct ids', () => {
+test('plans at most 64 notifications', () => {
   assertProperty(({ plan }) => {
     expect(plan.length).toBeLessThanOrEqual(64);
+  });
+});
+
+test('gives each notification a distinct id', () => {
+  assertProperty(({ plan }) => {
     expect(new Set(listIds(plan)).size).toBe(plan.length);
   });
 });
 
-it('plans only future times, in increasing order', () => {
+test('plans only future times, in increasing order', () => {
   assertProperty(({ plan, now }) => {
     const times = [now.toISOString(), ...plan.map(({ fireAt }) => fireAt)];
 
@@ -91,7 +96,7 @@ it('plans only future times, in increasing order', () => {
   });
 });
 
-it('fires the 64 nearest reminders at their exact time', () => {
+test('fires the 64 nearest reminders at their exact time', () => {
   assertProperty(({ plan, reminders }) => {
     for (const { domain, fireAt } of reminders.slice(0, 64)) {
       expect(listFireTimes(plan, domain)).toContain(fireAt.getTime());
@@ -99,7 +104,7 @@ it('fires the 64 nearest reminders at their exact time', () => {
   });
 });
 
-it('announces each domain no later than any of its future reminders', () => {
+test('announces each domain no later than any of its future reminders', () => {
   assertProperty(({ plan, reminders }) => {
     const unannounced = reminders.filter(
       ({ domain, fireAt }) =>
@@ -110,7 +115,7 @@ it('announces each domain no later than any of its future reminders', () => {
   });
 });
 
-it('includes a domain only in notifications that fire before it expires', () => {
+test('includes a domain only in notifications that fire before it expires', () => {
   assertProperty(({ plan, domains }) => {
     const announcedLate = domains.filter(domain =>
       listFireTimes(plan, domain).some(
@@ -122,7 +127,7 @@ it('includes a domain only in notifications that fire before it expires', () => 
   });
 });
 
-it('includes no domain that is expired or left to expire', () => {
+test('includes no domain that is expired or left to expire', () => {
   assertProperty(({ plan, domains }) => {
     const excluded = domains.filter(
       ({ daysLeft, willRenew }) => daysLeft < 0 || !willRenew,
@@ -132,7 +137,7 @@ it('includes no domain that is expired or left to expire', () => {
   });
 });
 
-it('keeps each body within 9 lines and 460 characters', () => {
+test('keeps each body within 9 lines and 460 characters', () => {
   assertProperty(({ plan }) => {
     for (const { body } of plan) {
       expect(body.split('\n').length).toBeLessThanOrEqual(9);
@@ -141,7 +146,7 @@ it('keeps each body within 9 lines and 460 characters', () => {
   });
 });
 
-it('recovers the domains of each notification from its id', () => {
+test('recovers the domains of each notification from its id', () => {
   assertProperty(({ plan, domains, leadDays }) => {
     for (const { id, domainIds } of plan) {
       expect(

@@ -18,7 +18,7 @@ const planConsecutiveDays = (dayCount, domainsPerDay) =>
     NOW,
   );
 
-it('plans each lead day at the reminder time, nearest first', () => {
+test('plans each lead day at the reminder time, nearest first', () => {
   const plan = planNotifications(
     [createDomain({ expiryDate: '2027-03-14' })],
     { leadDays: [1, 15], reminderTime: '18:30' },
@@ -37,7 +37,7 @@ it('plans each lead day at the reminder time, nearest first', () => {
   ]);
 });
 
-it.each([
+test.each([
   [4, { expiryDate: '2027-02-18' }],
   [4, { expiryDate: '2027-02-18', category: 'Expired', autoRenew: true }],
   [2, { expiryDate: '2027-01-19' }],
@@ -49,7 +49,7 @@ it.each([
   ).toHaveLength(expectedCount);
 });
 
-it.each([
+test.each([
   [1, '10:01'],
   [0, '10:00'],
 ])(
@@ -63,7 +63,7 @@ it.each([
   },
 );
 
-it('puts reminders due together in one notification, the nearest expiry first', () => {
+test('puts reminders due together in one notification, the nearest expiry first', () => {
   const domains = [
     createDomain({ name: 'later.test', expiryDate: '2027-02-09' }),
     createDomain({ name: 'sooner.test', expiryDate: '2027-01-15' }),
@@ -75,11 +75,11 @@ it('puts reminders due together in one notification, the nearest expiry first', 
   });
 });
 
-it('counts the domains that do not fit in the body', () => {
+test('counts the domains that do not fit in the body', () => {
   expect(planConsecutiveDays(1, 20)[0].body).toMatch(/\nand 12 more$/);
 });
 
-it.each([
+test.each([
   { dayCount: 64, domainsPerDay: 2, exactCount: 64 },
   { dayCount: 65, domainsPerDay: 2, exactCount: 52 },
   { dayCount: 65, domainsPerDay: 1, exactCount: 63 },
@@ -92,20 +92,20 @@ it.each([
   },
 );
 
-it('gives each remaining calendar month one summary', () => {
+test('gives each remaining calendar month one summary', () => {
   expect(listIds(planConsecutiveDays(100, 2).slice(52))).toEqual([
     'reminders_2027-03-03_2027-03-31',
     'reminders_2027-04-01_2027-04-19',
   ]);
 });
 
-it('gives the last slot all months that have no slot', () => {
+test('gives the last slot all months that have no slot', () => {
   expect(planConsecutiveDays(500, 2)[63].id).toBe(
     'reminders_2028-02-01_2028-05-23',
   );
 });
 
-it('counts the days in a summary from the day that it fires', () => {
+test('counts the days in a summary from the day that it fires', () => {
   expect(planConsecutiveDays(100, 2)[52].body.split('\n')).toEqual([
     'site104.test expires in 1 day (2027-03-04)',
     'site105.test expires in 1 day (2027-03-04)',
@@ -115,6 +115,6 @@ it('counts the days in a summary from the day that it fires', () => {
   ]);
 });
 
-it('finds no domains for an id that no plan contains', () => {
+test('finds no domains for an id that no plan contains', () => {
   expect(findNotificationDomains('test', [createDomain()], [1])).toEqual([]);
 });

@@ -1,10 +1,10 @@
 import { createDomain } from '../../../dev/sampleData/createDomain';
 import { DEFAULT_SETTINGS } from '../settings';
-import { getNextReminderTime, isTooLateForReminders } from './reminderDays';
+import { getNextReminderTime, lacksFutureReminder } from './reminderDays';
 
 const NOW = new Date(2027, 0, 9, 10);
 
-it('skips past reminders when it finds the next one', () => {
+test('skips past reminders when it finds the next one', () => {
   const domain = createDomain({ expiryDate: '2027-01-19' });
 
   expect(getNextReminderTime(domain, DEFAULT_SETTINGS, NOW)).toEqual(
@@ -12,7 +12,7 @@ it('skips past reminders when it finds the next one', () => {
   );
 });
 
-it.each([
+test.each([
   [{ expiryDate: '2027-01-09' }, true],
   [{ expiryDate: '2027-01-10' }, true],
   [{ expiryDate: '2027-01-11' }, false],
@@ -22,7 +22,7 @@ it.each([
   'at 10:00 on 9 January, %j is too late for reminders: %p',
   (overrides, expected) => {
     expect(
-      isTooLateForReminders(createDomain(overrides), DEFAULT_SETTINGS, NOW),
+      lacksFutureReminder(createDomain(overrides), DEFAULT_SETTINGS, NOW),
     ).toBe(expected);
   },
 );

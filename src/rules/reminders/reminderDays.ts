@@ -36,8 +36,8 @@ export const listReminderDays = (
   )
     .flatMap(([expiryDate, expiryGroup]) => {
       const daysLeft = getDaysLeft(expiryDate, today);
-      return leadDays.map(lead => ({
-        dayOffset: daysLeft - lead,
+      return leadDays.map(leadDayCount => ({
+        dayOffset: daysLeft - leadDayCount,
         expiryGroup,
       }));
     })
@@ -65,7 +65,7 @@ export const getNextReminderTime = (
 };
 
 /** True for a domain that is due for renewal but whose reminders are all in the past. */
-export const isTooLateForReminders = (
+export const lacksFutureReminder = (
   domain: Domain,
   settings: ReminderSettings,
   now: Date,

@@ -21,7 +21,7 @@ const listTimeline = ({ expired, months, later }) => [
   later,
 ];
 
-it('counts the five summary tiles', () => {
+test('counts the five summary tiles', () => {
   const { summary } = getStatistics([
     { expiryDate: '2027-01-08', autoRenew: true },
     { expiryDate: TODAY, autoRenew: true },
@@ -38,7 +38,7 @@ it('counts the five summary tiles', () => {
   });
 });
 
-it('splits the timeline into expired, twelve months and later', () => {
+test('splits the timeline into expired, twelve months and later', () => {
   const { timeline } = getStatistics(
     [
       '2027-01-08',
@@ -55,7 +55,7 @@ it('splits the timeline into expired, twelve months and later', () => {
   ]);
 });
 
-it('budgets each period per currency, without expired or abandoned domains', () => {
+test('budgets each period per currency, without expired or domains with willRenew false', () => {
   const { budget } = getStatistics([
     { expiryDate: '2027-01-08', renewalCost: 500 },
     { expiryDate: TODAY, renewalCost: 500, willRenew: false },
@@ -72,7 +72,7 @@ it('budgets each period per currency, without expired or abandoned domains', () 
   ]);
 });
 
-it.each([
+test.each([
   ['registrars', 8],
   ['tags', 10],
 ])('ends the ranking of %s in Other after %i', (key, topCount) => {
@@ -120,7 +120,7 @@ describe('for any portfolio on any day', () => {
       { seed: 1, numRuns: 200 },
     );
 
-  it('the filter of each segment lists exactly its count of domains', () => {
+  test('the filter of each segment lists exactly its count of domains', () => {
     assertProperty((statistics, domains, today) => {
       const segments = [
         ...Object.values(statistics.summary),
@@ -142,7 +142,7 @@ describe('for any portfolio on any day', () => {
     });
   });
 
-  it('the timeline, registrars and categories each add up to the total', () => {
+  test('the timeline, registrars and categories each add up to the total', () => {
     assertProperty(({ timeline, registrars, categories }, domains) => {
       for (const segments of [
         listTimeline(timeline),

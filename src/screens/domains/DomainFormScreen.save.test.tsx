@@ -175,3 +175,23 @@ describe('editing', () => {
     });
   });
 });
+
+test('a double tap on Save writes an edit once', async () => {
+  const { storage } = await renderDomains();
+  await runRowAction('example.com', 'Edit');
+  const setMany = jest.spyOn(storage, 'setMany');
+
+  fireEvent.press(getButton('Save'));
+  await pressButton('Save');
+
+  expect(setMany).toHaveBeenCalledTimes(1);
+});
+
+test('adding a domain clears a search that would hide it', async () => {
+  await renderDomains([{ name: 'other.org' }]);
+  await typeText('Search domains', 'other');
+
+  await addDomain(NEW_DOMAIN);
+
+  expect(getRow('example.com')).toBeOnTheScreen();
+});

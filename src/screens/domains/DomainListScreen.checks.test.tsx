@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createResult } from '../../../test/helpers/records';
 import { advanceTime, renderDomains } from '../../../test/helpers/renderApp';
 import { installFakeClock } from '../../../test/helpers/testServices';
 import {
@@ -21,12 +22,12 @@ const RESPONSES = {
   'https://c.com': { status: 200, delayMs: 1000 },
 };
 
-const renderThreeDomains = async () => {
-  const services = await renderDomains([
-    { name: 'a.com' },
-    { name: 'b.com' },
-    { name: 'c.com' },
-  ]);
+const renderThreeDomains = async (storedStatus = 'Unknown') => {
+  const domains = ['a', 'b', 'c'].map(id => ({ id, name: `${id}.com` }));
+  const status = domains.map(({ id }) =>
+    createResult({ domainId: id, status: storedStatus, responseMs: null }),
+  );
+  const services = await renderDomains(domains, { status });
   services.network.getResponse = ({ url }) => RESPONSES[url] ?? {};
   return services;
 };
@@ -51,7 +52,7 @@ test('a run from the menu shows its progress until it ends', async () => {
 });
 
 test('Stop keeps finished results and leaves the other rows unchanged', async () => {
-  await renderThreeDomains();
+  await renderThreeDomains('Offline');
   await pullToRefresh();
   await advanceTime(1500);
 
@@ -59,12 +60,12 @@ test('Stop keeps finished results and leaves the other rows unchanged', async ()
   await advanceTime(5000);
 
   expect(screen.getByText('Online · 1,000 ms')).toBeOnTheScreen();
-  expect(screen.getAllByText('Unknown')).toHaveLength(2);
+  expect(screen.getAllByText('Offline')).toHaveLength(2);
   expect(screen.queryByText(/^Checking/)).not.toBeOnTheScreen();
 });
 
 test('losing the connection marks the unfinished rows Unknown, with a toast', async () => {
-  const { network } = await renderThreeDomains();
+  const { network } = await renderThreeDomains('Offline');
   await pullToRefresh();
   await advanceTime(1500);
 

@@ -28,12 +28,17 @@ beforeEach(async () => {
 });
 
 describe('selecting', () => {
-  test('a long press selects its row and hides the tab bar', async () => {
+  test('a long press selects its row', async () => {
     await longPressRow('a.com');
 
     expect(getRow('a.com')).toBeChecked();
     expect(getRow('b.com')).not.toBeChecked();
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
+  });
+
+  test('the tab bar is hidden', async () => {
+    await longPressRow('a.com');
+
     expect(screen.queryByText('Statistics')).not.toBeOnTheScreen();
   });
 
@@ -57,14 +62,22 @@ describe('selecting', () => {
     expect(getRow('c.org')).not.toBeChecked();
   });
 
-  test('an action excludes a selected row that the search hides', async () => {
-    await longPressRow('a.com');
-    await pressButton('Select all');
-    await typeText('Search domains', '.org');
+  describe('across two searches', () => {
+    beforeEach(async () => {
+      await longPressRow('a.com');
+      await typeText('Search domains', '.org');
+      await pressControl('checkbox', /^c\.org/);
+    });
 
-    await pressButton('Delete');
+    test('the header counts the hidden rows', () => {
+      expect(screen.getByText('2 selected · 1 not shown')).toBeOnTheScreen();
+    });
 
-    expect(queryHeading('Delete c.org?')).toBeOnTheScreen();
+    test('an action includes the hidden rows', async () => {
+      await pressButton('Delete');
+
+      expect(queryHeading('Delete 2 domains?')).toBeOnTheScreen();
+    });
   });
 
   test('Done ends the selection', async () => {

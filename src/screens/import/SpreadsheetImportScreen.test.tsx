@@ -1,4 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import {
+  installAndroidPlatform,
+  pressAndroidBack,
+} from '../../../test/helpers/androidPlatform';
 import { renderDomains } from '../../../test/helpers/renderApp';
 import {
   installFakeClock,
@@ -7,8 +11,6 @@ import {
 import {
   getButton,
   getRowNames,
-  installAndroidPlatform,
-  pressAndroidBack,
   pressButton,
   pressControl,
   queryHeading,

@@ -42,7 +42,9 @@ export const ScheduledRemindersScreen: FC<
   const paddingBottom = useBottomPadding();
   const reminderBanner = useReminderBanner();
   const remindersByDomain = useAppSelector(selectRemindersByDomain);
-  const { lastExactFireAt, summaries } = useAppSelector(selectScheduleOverview);
+  const { lastExactFireAt, summaryCount } = useAppSelector(
+    selectScheduleOverview,
+  );
 
   return (
     <Screen
@@ -61,7 +63,7 @@ export const ScheduledRemindersScreen: FC<
               (lastExactFireAt && (
                 <CoverageNote
                   lastExactFireAt={lastExactFireAt}
-                  summaryCount={summaries.length}
+                  summaryCount={summaryCount}
                 />
               ))}
           </View>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createDomain } from '../../../dev/sampleData/createDomain';
+import { installAndroidPlatform } from '../../../test/helpers/androidPlatform';
 import { launchApp, renderApp } from '../../../test/helpers/renderApp';
 import {
   createTestServices,
@@ -7,7 +8,6 @@ import {
 } from '../../../test/helpers/testServices';
 import {
   getButton,
-  installAndroidPlatform,
   pressButton,
   setForeground,
   typeText,
@@ -66,6 +66,14 @@ describe('with permission', () => {
     expect(services.notifier.listPending()[0].fireAt).toEqual(
       new Date(2027, 0, 19, 18, 30),
     );
+  });
+
+  test('Reschedule all reminders also recreates the pending ones', async () => {
+    const schedule = jest.spyOn(services.notifier, 'schedule');
+
+    await pressButton('Reschedule all reminders');
+
+    expect(schedule).toHaveBeenCalledTimes(4);
   });
 
   test('Reschedule all reminders restores those that the system dropped', async () => {

@@ -12,6 +12,6 @@ export const createCountBar = (
   color,
   value: count,
   valueText: formatInteger(count),
-  spokenValue: formatCount(count, 'domain'),
+  accessibilityValueText: formatCount(count, 'domain'),
   onPress: () => openFilteredList(filter),
 });

@@ -1,6 +1,7 @@
 import NativePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
+import type { FC } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type {
   DateTimePicker,
@@ -19,12 +20,12 @@ const openDialog = (mode: PickerMode, value: Date): Promise<Date | null> =>
     });
   });
 
-const InlinePicker = ({
+const InlinePicker: FC<InlinePickerProps> = ({
   mode,
   value,
   accentColor,
   onChange,
-}: InlinePickerProps) => (
+}) => (
   <NativePicker
     mode={mode}
     display={mode === 'date' ? 'inline' : 'spinner'}

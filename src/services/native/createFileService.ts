@@ -4,8 +4,8 @@ import {
   keepLocalCopy,
   pick,
   types,
-  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import type { DocumentPickerResponse } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import FileSystem from 'react-native-fs';
 import Share from 'react-native-share';

@@ -5,9 +5,11 @@ import notifee, {
   AuthorizationStatus,
   EventType,
   TriggerType,
-  type AndroidChannel,
-  type Event,
-  type Notification,
+} from '@notifee/react-native';
+import type {
+  AndroidChannel,
+  Event,
+  Notification,
 } from '@notifee/react-native';
 import escapeHtml from 'lodash/escape';
 import { Linking, Platform } from 'react-native';

@@ -34,14 +34,14 @@ const probeByMethod = responses => runProbe(({ method }) => responses[method]);
 const listMethods = () => services.network.requests.map(({ method }) => method);
 const getElapsedMs = () => Date.now() - NOW.getTime();
 
-it('tries HEAD and then GET on each of the four variants, in order', async () => {
+test('tries HEAD and then GET on each of the four variants, in order', async () => {
   expect(await runProbe(() => CONNECTION_ERROR)).toBe('unreachable');
   expect(services.network.requests).toEqual(
     VARIANTS.flatMap(url => ['HEAD', 'GET'].map(method => ({ method, url }))),
   );
 });
 
-it.each(VARIANTS)('stops when %s answers', async checkedUrl => {
+test.each(VARIANTS)('stops when %s answers', async checkedUrl => {
   const result = await runProbe(({ url }) =>
     url === checkedUrl ? OK : CONNECTION_ERROR,
   );
@@ -58,7 +58,7 @@ it.each(VARIANTS)('stops when %s answers', async checkedUrl => {
   });
 });
 
-it.each([400, 404, 405, 500, 501, undefined])(
+test.each([400, 404, 405, 500, 501, undefined])(
   'reports the code and time of GET when the status of HEAD is %p',
   async status => {
     const result = await probeByMethod({
@@ -74,14 +74,14 @@ it.each([400, 404, 405, 500, 501, undefined])(
   },
 );
 
-it('tries no further variant after 403 to both methods', async () => {
+test('tries no further variant after 403 to both methods', async () => {
   expect(await runProbe(() => ({ status: 403 }))).toMatchObject({
     httpCode: 403,
   });
   expect(listMethods()).toEqual(['HEAD', 'GET']);
 });
 
-it.each([
+test.each([
   ['fails', CONNECTION_ERROR],
   ['times out', NO_RESPONSE],
 ])('keeps the response to HEAD when GET %s', async (_, GET) => {
@@ -97,7 +97,7 @@ it.each([
   });
 });
 
-it('shares one 8 s timeout between HEAD and GET', async () => {
+test('shares one 8 s timeout between HEAD and GET', async () => {
   await probeByMethod({
     HEAD: { status: 405, delayMs: 5000 },
     GET: NO_RESPONSE,
@@ -106,19 +106,19 @@ it('shares one 8 s timeout between HEAD and GET', async () => {
   expect(getElapsedMs()).toBe(8000);
 });
 
-it('excludes a timed-out HEAD from the response time', async () => {
+test('excludes a timed-out HEAD from the response time', async () => {
   const result = await probeByMethod({ HEAD: NO_RESPONSE, GET: OK });
 
   expect(result).toMatchObject({ httpCode: 200, responseMs: 100 });
 });
 
-it('sends only GET after a HEAD has timed out', async () => {
+test('sends only GET after a HEAD has timed out', async () => {
   await runProbe(() => NO_RESPONSE);
 
   expect(listMethods()).toEqual(['HEAD', 'GET', 'GET', 'GET']);
 });
 
-it.each([Infinity, 7999])(
+test.each([Infinity, 7999])(
   'ends after 32 s when each request fails after %p ms',
   async delayMs => {
     expect(await runProbe(() => ({ delayMs }))).toBe('unreachable');
@@ -126,14 +126,14 @@ it.each([Infinity, 7999])(
   },
 );
 
-it('sends nothing without a connection', async () => {
+test('sends nothing without a connection', async () => {
   services.network.isOnline = false;
 
   expect(await runProbe(() => OK)).toBe('disconnected');
   expect(listMethods()).toEqual([]);
 });
 
-it.each(VARIANTS)(
+test.each(VARIANTS)(
   'reports an outage that affects only %s as disconnected',
   async outageUrl => {
     const result = await runProbe(({ url }) => {
@@ -145,7 +145,7 @@ it.each(VARIANTS)(
   },
 );
 
-it('aborts the active request and sends no more when the signal aborts', async () => {
+test('aborts the active request and sends no more when the signal aborts', async () => {
   const controller = new AbortController();
   setTimeout(() => controller.abort(), 500);
 

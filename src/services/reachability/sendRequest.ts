@@ -4,7 +4,7 @@ import type { AppServices } from '../appServices';
 
 const MAX_REDIRECT_URL_LENGTH = 300;
 
-// A cached response would hide a dead site. React Native on iOS bypasses its cache
+// A cached response would hide an unreachable host. React Native on iOS bypasses its cache
 // only for a conditional request; no real ETag is expected to match this one.
 const NO_CACHE_HEADERS = {
   Accept: '*/*',

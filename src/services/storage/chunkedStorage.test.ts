@@ -12,17 +12,17 @@ beforeEach(() => {
   storage = createChunkedStorage(backend);
 });
 
-it('reads null for a key that was never written', async () => {
+test('reads null for a key that was never written', async () => {
   expect(await storage.read('domains')).toBeNull();
 });
 
-it('stores a small value unchanged under its key', async () => {
+test('stores a small value unchanged under its key', async () => {
   await storage.write({ domains: '[]' });
 
   expect([...backend.values]).toEqual([['domains', '[]']]);
 });
 
-it.each([CHUNK_LENGTH, CHUNK_LENGTH + 1, 12 * CHUNK_LENGTH])(
+test.each([CHUNK_LENGTH, CHUNK_LENGTH + 1, 12 * CHUNK_LENGTH])(
   'reads back %i characters',
   async length => {
     const text = ''.padEnd(length, 'abcdefg');
@@ -32,7 +32,7 @@ it.each([CHUNK_LENGTH, CHUNK_LENGTH + 1, 12 * CHUNK_LENGTH])(
   },
 );
 
-it('keeps every stored value under 500 KB of UTF-8', async () => {
+test('keeps every stored value under 500 KB of UTF-8', async () => {
   await storage.write({ domains: LARGE_TEXT });
 
   const byteCounts = [...backend.values.values()].map(value =>
@@ -41,7 +41,7 @@ it('keeps every stored value under 500 KB of UTF-8', async () => {
   expect(Math.max(...byteCounts)).toBeLessThan(500_000);
 });
 
-it.each(['', 'a'])(
+test.each(['', 'a'])(
   'splits no surrogate pair after the prefix %p',
   async prefix => {
     const text = prefix + '😀'.repeat(CHUNK_LENGTH);
@@ -58,7 +58,7 @@ it.each(['', 'a'])(
 describe('with a chunked value stored', () => {
   beforeEach(() => storage.write({ domains: LARGE_TEXT }));
 
-  it.each([
+  test.each([
     [2, ['domains']],
     [CHUNK_LENGTH + 1, ['domains', 'domains.chunk.0', 'domains.chunk.1']],
   ])(
@@ -70,13 +70,13 @@ describe('with a chunked value stored', () => {
     },
   );
 
-  it('keeps its chunks when another key is written', async () => {
+  test('keeps its chunks when another key is written', async () => {
     await storage.write({ settings: '{}' });
 
     expect((await storage.read('domains')).text).toBe(LARGE_TEXT);
   });
 
-  it('reports a missing chunk and returns the remaining text', async () => {
+  test('reports a missing chunk and returns the remaining text', async () => {
     backend.values.delete('domains.chunk.1');
 
     expect(await storage.read('domains')).toEqual({
@@ -85,7 +85,7 @@ describe('with a chunked value stored', () => {
     });
   });
 
-  it('changes no key when a write fails', async () => {
+  test('changes no key when a write fails', async () => {
     const previousValues = new Map(backend.values);
     backend.faults.failNext('setMany');
 
@@ -95,7 +95,7 @@ describe('with a chunked value stored', () => {
     expect(backend.values).toEqual(previousValues);
   });
 
-  it.each(['getAllKeys', 'removeMany'])(
+  test.each(['getAllKeys', 'removeMany'])(
     'commits a write whose cleanup fails in %s',
     async operation => {
       backend.faults.failNext(operation);
@@ -105,7 +105,7 @@ describe('with a chunked value stored', () => {
     },
   );
 
-  it('repeats a failed cleanup at the next write', async () => {
+  test('repeats a failed cleanup at the next write', async () => {
     backend.faults.failNext('removeMany');
     await storage.write({ domains: '[]' });
     await storage.write({ domains: '[]' });

@@ -35,7 +35,7 @@ beforeEach(async () => {
 const listIndexes = selector =>
   selector(app.getState()).map(({ id }) => app.ids.indexOf(id));
 
-it('combines the search, the filter and the sort order', () => {
+test('combines the search, the filter and the sort order', () => {
   app.dispatch(queryChanged(' EVEN '));
   app.dispatch(filterChanged({ autoRenew: true }));
   app.dispatch(sortChanged({ field: 'cost', direction: 'descending' }));
@@ -43,7 +43,7 @@ it('combines the search, the filter and the sort order', () => {
   expect(listIndexes(selectVisibleDomains)).toEqual([4, 2]);
 });
 
-it('clears the search and other criteria when the filter is replaced', () => {
+test('clears the search and other criteria when the filter is replaced', () => {
   app.dispatch(queryChanged('site001'));
   app.dispatch(filterChanged({ autoRenew: true }));
 
@@ -52,7 +52,7 @@ it('clears the search and other criteria when the filter is replaced', () => {
   expect(listIndexes(selectVisibleDomains)).toEqual([0, 2, 4]);
 });
 
-it.each([
+test.each([
   ['even', '3 of 6 domains · 6.00 USD'],
   [undefined, '6 domains · next renewal in 40 days'],
 ])('summarises the tag filter %p as %p', (tag, expected) => {
@@ -61,7 +61,7 @@ it.each([
   expect(selectListSummary(app.getState())).toBe(expected);
 });
 
-it('recounts the expiry states when the day changes', () => {
+test('recounts the expiry states when the day changes', () => {
   expect(selectExpiryCounts(app.getState()).active).toBe(6);
 
   app.dispatch(todayChanged('2027-01-19'));
@@ -73,7 +73,7 @@ it('recounts the expiry states when the day changes', () => {
   });
 });
 
-it('keeps a selected domain that the search hides', () => {
+test('keeps a selected domain that the search hides', () => {
   app.dispatch(selectionChanged([...app.ids]));
   app.dispatch(selectionToggled(app.ids[2]));
   app.dispatch(queryChanged('even'));
@@ -81,7 +81,7 @@ it('keeps a selected domain that the search hides', () => {
   expect(listIndexes(selectSelectedDomains)).toEqual([0, 1, 3, 4, 5]);
 });
 
-it('leaves selection mode after a change', async () => {
+test('leaves selection mode after a change', async () => {
   app.dispatch(selectionToggled(app.ids[0]));
 
   await app.dispatch(deleteDomains([app.ids[0]]));
@@ -89,7 +89,7 @@ it('leaves selection mode after a change', async () => {
   expect(selectIsSelecting(app.getState())).toBe(false);
 });
 
-it('clears the filter when the last domain is deleted', async () => {
+test('clears the filter when the last domain is deleted', async () => {
   app.dispatch(filterChanged({ tag: 'even' }));
 
   await app.dispatch(deleteDomains(app.ids));
@@ -97,7 +97,7 @@ it('clears the filter when the last domain is deleted', async () => {
   expect(selectFilter(app.getState())).toEqual({});
 });
 
-it.each([
+test.each([
   ['sorted', sortChanged({ field: 'status' }), [1, 2, 3, 4, 5, 0]],
   ['filtered', filterChanged({ status: 'Slow' }), [0]],
 ])(
@@ -114,3 +114,9 @@ it.each([
     expect(listIndexes(selectVisibleDomains)).toEqual(expectedIndexes);
   },
 );
+
+test('counts the expiry states of the search matches only', () => {
+  app.dispatch(queryChanged('even'));
+
+  expect(selectExpiryCounts(app.getState()).active).toBe(3);
+});

@@ -2,10 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import partition from 'lodash/partition';
 import { isSummaryId } from '../../rules/reminders/notificationId';
 import type { Domain, IsoDateTime } from '../../types/domain';
-import type {
-  PlannedNotification,
-  ScheduledReminder,
-} from '../../types/reminder';
+import type { ScheduledReminder } from '../../types/reminder';
 import { groupByKey } from '../../utils/groupByKey';
 import type { RootState } from '../store';
 import { selectDomainsById } from './domainSelectors';
@@ -18,7 +15,7 @@ export interface DomainReminders {
 interface ScheduleOverview {
   exactReminders: ScheduledReminder[];
   lastExactFireAt: IsoDateTime | undefined;
-  summaries: PlannedNotification[];
+  summaryCount: number;
 }
 
 /** Why reminders cannot be delivered, or null if they can. */
@@ -49,7 +46,7 @@ export const selectScheduleOverview = createSelector(
           exactIds.has(notificationId),
         ) ?? [],
       lastExactFireAt: exactNotifications.at(-1)?.fireAt,
-      summaries,
+      summaryCount: summaries.length,
     };
   },
 );

@@ -15,7 +15,7 @@ const storeDomains = domains =>
 
 const createLongNotes = () => ({ notes: '語'.repeat(5000) });
 
-it('keeps 1,000 domains with 5,000-character CJK notes across a relaunch', async () => {
+test('keeps 1,000 domains with 5,000-character CJK notes across a relaunch', async () => {
   const domains = createDomains(1000, createLongNotes);
 
   await storeDomains(domains);
@@ -23,13 +23,13 @@ it('keeps 1,000 domains with 5,000-character CJK notes across a relaunch', async
   expect((await app.relaunchStore()).domains).toEqual(domains);
 });
 
-it('stores exactly 20,000 domains', async () => {
+test('stores exactly 20,000 domains', async () => {
   await storeDomains(createDomains(20_000));
 
   expect((await app.relaunchStore()).domains).toHaveLength(20_000);
 });
 
-it.each([
+test.each([
   ['domainCount', () => createDomains(20_001)],
   ['characterCount', () => createDomains(2400, createLongNotes)],
 ])(

@@ -32,6 +32,8 @@ type ComputeChange<Details> = (
 export type ChangeOutcome<Details> =
   { kind: 'saved'; details: Details; reminders: SyncOutcome } | Refusal;
 
+export type DomainThunk<Details> = AppThunk<Promise<ChangeOutcome<Details>>>;
+
 const writeChange =
   <Details>(
     computeChange: ComputeChange<Details>,
@@ -79,9 +81,7 @@ const writeChange =
  * It rejects only if the write fails, and then nothing has changed.
  */
 export const changeDomains =
-  <Details>(
-    computeChange: ComputeChange<Details>,
-  ): AppThunk<Promise<ChangeOutcome<Details>>> =>
+  <Details>(computeChange: ComputeChange<Details>): DomainThunk<Details> =>
   async dispatch => {
     const change = await dispatch(writeChange(computeChange));
     if (change.kind === 'refused') {

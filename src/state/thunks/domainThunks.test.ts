@@ -37,7 +37,7 @@ const renewAll = () => app.dispatch(editDomains(IDS, createRenewalEdit(1)));
 const readDomains = () => readStoredValue(app, 'domains');
 
 describe('saveDomain', () => {
-  it('adds a record with a new id and timestamps', async () => {
+  test('adds a record with a new id and timestamps', async () => {
     await saveName('new.test');
 
     expect(readDomains()).toEqual([
@@ -51,7 +51,7 @@ describe('saveDomain', () => {
     ]);
   });
 
-  it('keeps the id and creation time of an edited record', async () => {
+  test('keeps the id and creation time of an edited record', async () => {
     await saveName(DOMAINS[0].name, IDS[0]);
 
     expect(readDomains()[0]).toEqual({
@@ -61,18 +61,18 @@ describe('saveDomain', () => {
     });
   });
 
-  it('refuses the punycode spelling of an existing name', async () => {
+  test('refuses the punycode spelling of an existing name', async () => {
     await saveName('bücher.de');
 
     expect(await saveName('xn--bcher-kva.de')).toEqual(DUPLICATE_REFUSAL);
   });
 
-  it('refuses a rename to an existing name', async () => {
+  test('refuses a rename to an existing name', async () => {
     expect(await saveName(DOMAINS[1].name, IDS[0])).toEqual(DUPLICATE_REFUSAL);
     expect(readDomains()).toEqual(DOMAINS);
   });
 
-  it('refuses to edit a deleted domain', async () => {
+  test('refuses to edit a deleted domain', async () => {
     app.dispatch(deleteDomains([IDS[0]]));
 
     expect(await saveName('new.test', IDS[0])).toEqual({
@@ -81,7 +81,7 @@ describe('saveDomain', () => {
     });
   });
 
-  it('stores each distinct name of concurrent saves once', async () => {
+  test('stores each distinct name of concurrent saves once', async () => {
     await Promise.all(
       ['a.test', 'a.test', 'b.test'].map(name => saveName(name)),
     );
@@ -89,7 +89,7 @@ describe('saveDomain', () => {
     expect(listNames(readDomains()).slice(3)).toEqual(['a.test', 'b.test']);
   });
 
-  it('stores a save that is queued behind a failing one', async () => {
+  test('stores a save that is queued behind a failing one', async () => {
     app.storage.faults.failNext('setMany');
 
     await Promise.allSettled([saveName('a.test'), saveName('b.test')]);
@@ -103,14 +103,14 @@ describe.each([
   ['a bulk edit', renewAll],
   ['a bulk deletion', () => app.dispatch(deleteDomains(IDS))],
 ])('%s', (_, applyChange) => {
-  it('makes one write and one sync', async () => {
+  test('makes one write and one sync', async () => {
     await applyChange();
 
     expect(app.countWrites('domains')).toBe(1);
     expect(app.countSyncs()).toBe(1);
   });
 
-  it('changes nothing when the write fails', async () => {
+  test('changes nothing when the write fails', async () => {
     app.storage.faults.failNext('setMany');
 
     await expect(applyChange()).rejects.toThrow('setMany');
@@ -119,14 +119,14 @@ describe.each([
   });
 });
 
-it('deletes only the given domains', async () => {
+test('deletes only the given domains', async () => {
   await app.dispatch(deleteDomains([IDS[0], IDS[2], 'unknown']));
 
   expect(readDomains()).toEqual([DOMAINS[1]]);
 });
 
 describe('editDomains', () => {
-  it('renews only the given domain, counting from its old expiry', async () => {
+  test('renews only the given domain, counting from its old expiry', async () => {
     jest.setSystemTime(new Date(2027, 10, 1));
 
     await app.dispatch(editDomains([IDS[0]], createRenewalEdit(1, 15)));
@@ -142,7 +142,7 @@ describe('editDomains', () => {
     ]);
   });
 
-  it('keeps the timestamp of a record that already has the values', async () => {
+  test('keeps the timestamp of a record that already has the values', async () => {
     await app.dispatch(editDomains(IDS, () => ({ tags: [] })));
 
     expect(readDomains()).toEqual(DOMAINS);
@@ -150,7 +150,7 @@ describe('editDomains', () => {
 });
 
 describe('undoEdit', () => {
-  it('restores the records and their reminders', async () => {
+  test('restores the records and their reminders', async () => {
     const previousNotifications = app.notifier.listPending();
     const { details: undoLog } = await renewAll();
 
@@ -160,7 +160,7 @@ describe('undoEdit', () => {
     expect(app.notifier.listPending()).toEqual(previousNotifications);
   });
 
-  it('keeps edits and deletions that were made later', async () => {
+  test('keeps edits and deletions that were made later', async () => {
     const { details: undoLog } = await renewAll();
     const { details: renamed } = await saveName('renamed.test', IDS[0]);
     await app.dispatch(deleteDomains([IDS[1]]));

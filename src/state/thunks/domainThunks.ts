@@ -2,11 +2,8 @@ import isEqual from 'lodash/isEqual';
 import type { DomainEdit } from '../../rules/domainEdits';
 import { getAsciiName } from '../../rules/domainName';
 import type { Domain, DomainFields } from '../../types/domain';
-import type { AppThunk } from '../store';
 import { changeDomains } from './changeDomains';
-import type { ChangeOutcome } from './changeDomains';
-
-export type DomainThunk<Details> = AppThunk<Promise<ChangeOutcome<Details>>>;
+import type { DomainThunk } from './changeDomains';
 
 /** Maps each edited record to the record that it replaced. */
 type UndoLog = Map<Domain, Domain>;

@@ -20,7 +20,7 @@ beforeEach(async () => {
 
 const readBackupTime = () => readStoredValue(app, 'settings').lastBackupAt;
 
-it.each([
+test.each([
   ['json', 'application/json'],
   ['csv', 'text/csv'],
   ['ics', 'text/calendar'],
@@ -36,19 +36,19 @@ it.each([
   ]);
 });
 
-it('exports only the given subset', async () => {
+test('exports only the given subset', async () => {
   await app.dispatch(exportDomains('json', SUBSET));
 
   expect(JSON.parse(app.files.sharedFiles[0].text).domains).toEqual(SUBSET);
 });
 
-it('records a full JSON export as a backup', async () => {
+test('records a full JSON export as a backup', async () => {
   await app.dispatch(exportDomains('json'));
 
   expect(readBackupTime()).toBe(NOW.toISOString());
 });
 
-it.each([
+test.each([
   ['CSV', 'shared', exportDomains('csv')],
   ['a subset', 'shared', exportDomains('json', SUBSET)],
   ['a cancelled share', 'cancelled', exportDomains('json')],
@@ -60,7 +60,7 @@ it.each([
   expect(readBackupTime()).toBeNull();
 });
 
-it('rejects when the file cannot be shared', async () => {
+test('rejects when the file cannot be shared', async () => {
   app.files.faults.failNext('shareTextFile');
 
   await expect(app.dispatch(exportDomains('json'))).rejects.toThrow(
@@ -69,8 +69,16 @@ it('rejects when the file cannot be shared', async () => {
   expect(readBackupTime()).toBeNull();
 });
 
-it('succeeds when only the backup time cannot be stored', async () => {
+test('succeeds when only the backup time cannot be stored', async () => {
   app.storage.faults.failNext('setMany');
 
   await expect(app.dispatch(exportDomains('json'))).resolves.toBeUndefined();
+});
+
+test('names a subset differently from a full backup', async () => {
+  await app.dispatch(exportDomains('json', SUBSET));
+
+  expect(app.files.sharedFiles[0].fileName).toBe(
+    'domains-2027-01-09-selection.json',
+  );
 });

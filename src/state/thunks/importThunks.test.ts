@@ -1,4 +1,5 @@
 import { createDomain } from '../../../dev/sampleData/createDomain';
+import { createImportOptions } from '../../../dev/sampleData/importOptions';
 import { launchWithData } from '../../../test/helpers/launchWithData';
 import { createFields, listNames } from '../../../test/helpers/records';
 import {
@@ -7,7 +8,7 @@ import {
 } from '../../../test/helpers/testServices';
 import { parseJsonImport } from '../../rules/import/jsonImport';
 import { saveDomain } from './domainThunks';
-import { getImportOptions, importDomains } from './importThunks';
+import { importDomains } from './importThunks';
 
 const EXISTING = createDomain({
   name: 'bücher.de',
@@ -33,12 +34,15 @@ beforeEach(async () => {
     domains: [EXISTING],
     settings: { defaultCurrency: 'EUR' },
   });
-  parsed = parseJsonImport(FILE_TEXT, app.dispatch(getImportOptions()));
+  parsed = parseJsonImport(
+    FILE_TEXT,
+    createImportOptions(app.getState().settings.defaultCurrency),
+  );
 });
 
 const importFile = policy => app.dispatch(importDomains(parsed, policy));
 
-it('counts another spelling of a stored name as a duplicate', async () => {
+test('counts another spelling of a stored name as a duplicate', async () => {
   expect((await importFile('skip')).details).toEqual({
     importedCount: 1,
     replacedCount: 0,
@@ -47,7 +51,7 @@ it('counts another spelling of a stored name as a duplicate', async () => {
   });
 });
 
-it.each([
+test.each([
   ['skip', { expiryDate: '2027-05-01', notes: 'original' }],
   ['replace', { expiryDate: '2028-05-01', notes: '' }],
   ['update', { expiryDate: '2028-05-01', notes: 'original' }],
@@ -60,27 +64,27 @@ it.each([
   });
 });
 
-it('gives a record without a currency the default from the settings', async () => {
+test('gives a record without a currency the default from the settings', async () => {
   await importFile('skip');
 
   expect(app.getState().domains[1].currency).toBe('EUR');
 });
 
-it('schedules the imported domains with one write and one sync', async () => {
+test('schedules the imported domains with one write and one sync', async () => {
   await importFile('replace');
 
   expect(app.notifier.pending.size).toBe(8);
   expect([app.countWrites('domains'), app.countSyncs()]).toEqual([1, 1]);
 });
 
-it('imports nothing when the write fails', async () => {
+test('imports nothing when the write fails', async () => {
   app.storage.faults.failNext('setMany');
 
   await expect(importFile('replace')).rejects.toThrow('setMany');
   expect((await app.relaunchStore()).domains).toEqual([EXISTING]);
 });
 
-it('does not duplicate a name that was added after the file was parsed', async () => {
+test('does not duplicate a name that was added after the file was parsed', async () => {
   app.dispatch(saveDomain(createFields({ name: 'new.test' })));
 
   await importFile('skip');

@@ -23,12 +23,12 @@ const addDomain = name => app.dispatch(saveDomain(createDomain({ name })));
 const countPrompts = () =>
   app.notifier.calls.filter(call => call === 'requestPermission').length;
 
-it('neither prompts nor reports a problem on a fresh install', () => {
+test('neither prompts nor reports a problem on a fresh install', () => {
   expect(app.notifier.permission).toBeNull();
   expect(selectReminderProblem(app.getState())).toBeNull();
 });
 
-it.each(['granted', 'denied'])(
+test.each(['granted', 'denied'])(
   'prompts only at the first save when the answer is %s',
   async answer => {
     app.notifier.promptAnswer = answer;
@@ -41,7 +41,7 @@ it.each(['granted', 'denied'])(
   },
 );
 
-it('prompts again after a prompt that failed', async () => {
+test('prompts again after a prompt that failed', async () => {
   app.notifier.faults.failNext('requestPermission');
   await addDomain('first.test');
 
@@ -50,7 +50,7 @@ it('prompts again after a prompt that failed', async () => {
   expect(app.notifier.pending.size).toBe(4);
 });
 
-it('does not block other writes while the prompt is open', async () => {
+test('does not block other writes while the prompt is open', async () => {
   jest
     .spyOn(app.notifier, 'requestPermission')
     .mockReturnValue(new Promise(() => {}));
@@ -62,7 +62,7 @@ it('does not block other writes while the prompt is open', async () => {
   expect(readStoredValue(app, 'settings').defaultCurrency).toBe('EUR');
 });
 
-it('displays the test notification at once', async () => {
+test('displays the test notification at once', async () => {
   expect(await app.dispatch(sendTestNotification())).toBe('granted');
   expect(app.notifier.delivered).toMatchObject([
     { title: 'Test notification' },
@@ -77,21 +77,21 @@ describe('when permission is denied', () => {
     outcome = await addDomain('first.test');
   });
 
-  it('saves the domain without reminders', () => {
+  test('saves the domain without reminders', () => {
     expect(outcome).toMatchObject({ kind: 'saved', reminders: 'denied' });
     expect(readStoredValue(app, 'reminders')).toEqual([]);
   });
 
-  it('still reports the problem after a relaunch', async () => {
+  test('still reports the problem after a relaunch', async () => {
     expect(selectReminderProblem(await app.relaunchStore())).toBe('denied');
   });
 
-  it('displays no test notification', async () => {
+  test('displays no test notification', async () => {
     expect(await app.dispatch(sendTestNotification())).toBe('denied');
     expect(app.notifier.delivered).toEqual([]);
   });
 
-  it('schedules everything at the first sync after a grant', async () => {
+  test('schedules everything at the first sync after a grant', async () => {
     app.notifier.permission = 'granted';
 
     await app.dispatch(syncReminders());

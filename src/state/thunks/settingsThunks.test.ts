@@ -2,7 +2,7 @@ import { launchWithData } from '../../../test/helpers/launchWithData';
 import { selectReminderProblem } from '../selectors/reminderSelectors';
 import { changeSettings } from './settingsThunks';
 
-it('stores both of two concurrent changes to the lead days', async () => {
+test('stores both of two concurrent changes to the lead days', async () => {
   const app = await launchWithData();
   const addLeadDay = leadDay =>
     app.dispatch(
@@ -16,7 +16,7 @@ it('stores both of two concurrent changes to the lead days', async () => {
   ]);
 });
 
-it('keeps the previous settings when the write fails', async () => {
+test('keeps the previous settings when the write fails', async () => {
   const app = await launchWithData();
   app.storage.faults.failNext('setMany');
 
@@ -26,7 +26,7 @@ it('keeps the previous settings when the write fails', async () => {
   expect(app.getState().settings.reminderTime).toBe('09:00');
 });
 
-it('reports a problem when the last lead day is removed', async () => {
+test('reports a problem when the last lead day is removed', async () => {
   const app = await launchWithData();
 
   await app.dispatch(changeSettings({ leadDays: [] }));

@@ -12,7 +12,7 @@ import {
 installFakeClock();
 
 describe('without a connection', () => {
-  it.each([
+  test.each([
     ['a run', checkAllDomains],
     ['Check now', checkDomainNow],
   ])('%s sends nothing and gives Unknown', async (_, createThunk) => {
@@ -44,17 +44,17 @@ describe('when the connection drops after 3 of 20 checks', () => {
     ]);
   });
 
-  it('the other 17 are Unknown', () => {
+  test('the other 17 are Unknown', () => {
     expect(countBy(app.listStatuses())).toEqual({ Online: 3, Unknown: 17 });
   });
 
-  it('only one of two overlapping runs reports it', () => {
+  test('only one of two overlapping runs reports it', () => {
     expect(outcomes).toEqual(['disconnected', 'cancelled']);
   });
 });
 
 describe('when connectivity cannot be read', () => {
-  it.each([
+  test.each([
     ['Online', { status: 200 }],
     ['Unknown', {}],
   ])(
@@ -85,18 +85,18 @@ describe('when a run is stopped', () => {
     app.dispatch(cancelChecks());
   });
 
-  it('no domain stays pending', () => {
+  test('no domain stays pending', () => {
     expect(app.listPendingIds()).toEqual([]);
   });
 
-  it('it sends no further request', async () => {
+  test('no further request is sent', async () => {
     await jest.runAllTimersAsync();
 
     expect(await outcome).toBe('cancelled');
     expect(app.network.requests).toHaveLength(8);
   });
 
-  it('finished results are stored and the others keep their earlier result', async () => {
+  test('finished results are stored and the others keep their earlier result', async () => {
     await outcome;
 
     expect(countBy(app.listStatuses(await app.relaunchStore()))).toEqual({
@@ -105,7 +105,7 @@ describe('when a run is stopped', () => {
     });
   });
 
-  it('a run that starts at once checks every domain', async () => {
+  test('a run that starts at once checks every domain', async () => {
     expect(await app.runToCompletion(checkAllDomains())).toBe('finished');
     expect(countBy(app.listStatuses())).toEqual({ Online: 10 });
   });
@@ -131,7 +131,7 @@ describe('a change during a run', () => {
     return app;
   };
 
-  it.each([
+  test.each([
     ['deleted', undefined],
     ['renamed', undefined],
     ['switched off', undefined],
@@ -147,7 +147,7 @@ describe('a change during a run', () => {
     },
   );
 
-  it.each(['deleted', 'switched off'])(
+  test.each(['deleted', 'switched off'])(
     'a domain %s while queued is not requested',
     async change => {
       const app = await changeDuringRun(change, QUEUED_INDEX);
@@ -157,7 +157,7 @@ describe('a change during a run', () => {
     },
   );
 
-  it('a domain renamed while queued is checked under its new name', async () => {
+  test('a domain renamed while queued is checked under its new name', async () => {
     const app = await changeDuringRun('renamed', QUEUED_INDEX);
 
     expect(app.network.requests.at(-1).url).toBe('https://renamed.test');

@@ -13,7 +13,7 @@ import {
 installFakeClock();
 
 describe('a run', () => {
-  it('stores results that survive a relaunch', async () => {
+  test('stores results that survive a relaunch', async () => {
     const app = await launchForChecks(2);
     app.network.getResponse = ({ url }) =>
       url.includes('site000') ? { status: 200 } : {};
@@ -25,7 +25,7 @@ describe('a run', () => {
     ]);
   });
 
-  it('requests only the four variants of the punycode name', async () => {
+  test('requests only the four variants of the punycode name', async () => {
     const app = await launchForChecks(1, () => ({ name: 'bücher.test' }));
     app.network.getResponse = () => ({});
 
@@ -39,7 +39,7 @@ describe('a run', () => {
     ]);
   });
 
-  it('checks in list order, with hidden domains last', async () => {
+  test('checks in list order, with hidden domains last', async () => {
     const app = await launchForChecks(6, index => ({
       tags: index < 2 ? ['client'] : [],
     }));
@@ -51,7 +51,7 @@ describe('a run', () => {
     expect(app.listRequestedIndexes()).toEqual([1, 0, 5, 4, 3, 2]);
   });
 
-  it('skips domains whose check is switched off', async () => {
+  test('skips domains whose check is switched off', async () => {
     const app = await launchForChecks(3, index => ({
       statusCheckEnabled: index !== 1,
     }));
@@ -61,7 +61,7 @@ describe('a run', () => {
     expect(app.listRequestedIndexes()).toEqual([0, 2]);
   });
 
-  it('reports its progress and pending domains until it ends', async () => {
+  test('reports its progress and pending domains until it ends', async () => {
     const app = await launchForChecks(10);
     app.dispatch(checkAllDomains());
 
@@ -77,7 +77,7 @@ describe('a run', () => {
     expect(app.listPendingIds()).toEqual([]);
   });
 
-  it('writes its results in batches of 100', async () => {
+  test('writes its results in batches of 100', async () => {
     const app = await launchForChecks(250);
 
     await app.runToCompletion(checkAllDomains());
@@ -85,7 +85,7 @@ describe('a run', () => {
     expect(app.countWrites('status')).toBe(3);
   });
 
-  it('rejects but keeps its results in memory when they cannot be stored', async () => {
+  test('rejects but keeps its results in memory when they cannot be stored', async () => {
     const app = await launchForChecks(1);
     app.storage.faults.failNext('setMany');
 
@@ -95,7 +95,7 @@ describe('a run', () => {
     expect(app.listStatuses()).toEqual(['Online']);
   });
 
-  it('keeps all four slots busy across 1,000 checks of uneven duration', async () => {
+  test('keeps all four slots busy across 1,000 checks of uneven duration', async () => {
     const app = await launchForChecks(1000);
     const durations = range(1000).map(index =>
       index % 10 === 0 ? 32_000 : 50 + ((index * 7919) % 3000),
@@ -128,11 +128,11 @@ describe('overlapping checks', () => {
     return app;
   };
 
-  it('run four at a time in total', async () => {
+  test('run four at a time in total', async () => {
     expect((await runOverlappingChecks()).network.maxActiveCount).toBe(4);
   });
 
-  it('request each domain once', async () => {
+  test('request each domain once', async () => {
     const app = await runOverlappingChecks();
 
     expect(
@@ -140,7 +140,7 @@ describe('overlapping checks', () => {
     ).toEqual(range(12));
   });
 
-  it('leave no domain pending when one is requested just as its check ends', async () => {
+  test('leave no domain pending when one is requested just as its check ends', async () => {
     const app = await launchForChecks(1);
     const unsubscribe = app.subscribe(() => {
       if (app.listStatuses()[0] === 'Online') {
@@ -156,7 +156,7 @@ describe('overlapping checks', () => {
 });
 
 describe('Check now', () => {
-  it('takes the next free slot during a run', async () => {
+  test('takes the next free slot during a run', async () => {
     const app = await launchForChecks(40);
     app.dispatch(checkAllDomains());
     await jest.advanceTimersByTimeAsync(50);
@@ -166,7 +166,7 @@ describe('Check now', () => {
     expect(app.listRequestedIndexes().slice(0, 6)).toEqual([0, 1, 2, 3, 39, 4]);
   });
 
-  it('also checks a domain whose check is switched off', async () => {
+  test('also checks a domain whose check is switched off', async () => {
     const app = await launchForChecks(1, () => ({ statusCheckEnabled: false }));
 
     await app.runToCompletion(checkDomainNow(app.ids[0]));
@@ -176,7 +176,7 @@ describe('Check now', () => {
 });
 
 describe('the result cache', () => {
-  it.each([
+  test.each([
     [
       'is used by the launch check for under 5 minutes',
       checkStaleDomains,

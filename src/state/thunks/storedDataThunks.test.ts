@@ -63,13 +63,13 @@ describe('loading', () => {
       { kind: 'invalid', storedText: '' },
     ],
   ])('with %s', (_, key, value, expectedLoad) => {
-    it('reports a failure instead of an empty portfolio', async () => {
+    test('reports a failure instead of an empty portfolio', async () => {
       const store = await relaunchWithValue(key, value);
 
       expect(store.getState().runtime.load).toEqual(expectedLoad);
     });
 
-    it('lets no thunk overwrite the stored data or cancel its reminders', async () => {
+    test('lets no thunk overwrite the stored data or cancel its reminders', async () => {
       const expectedValues = new Map(services.storage.values).set(key, value);
       const store = await relaunchWithValue(key, value);
 
@@ -84,7 +84,7 @@ describe('loading', () => {
     });
   });
 
-  it('succeeds on a retry after a transient read failure', async () => {
+  test('succeeds on a retry after a transient read failure', async () => {
     services.storage.faults.failNext('getItem');
     const store = await launchStore(services);
     expect(store.getState().runtime.load.kind).toBe('unreadable');
@@ -94,7 +94,7 @@ describe('loading', () => {
     expect(store.getState().domains).toEqual(DOMAINS);
   });
 
-  it.each([
+  test.each([
     ['invalid', 'settings', '{'],
     ['invalid', 'status', '{'],
     ['invalid', 'reminders', '{'],
@@ -107,7 +107,7 @@ describe('loading', () => {
     expect(readStoredValue(services, 'reminders')).toHaveLength(4);
   });
 
-  it('keeps the settings when the user discards invalid domains', async () => {
+  test('keeps the settings when the user discards invalid domains', async () => {
     const store = await relaunchWithValue('domains', '{');
 
     await store.dispatch(discardInvalidData());
@@ -131,7 +131,7 @@ describe('deleteAllData', () => {
     await app.dispatch(exportDomains('json'));
   });
 
-  it('leaves in storage only the fact that permission was requested', async () => {
+  test('leaves in storage only the fact that permission was requested', async () => {
     expect(await app.dispatch(deleteAllData())).toBe('deleted');
     expect(Object.fromEntries(app.storage.values)).toEqual({
       domains: '[]',
@@ -144,14 +144,14 @@ describe('deleteAllData', () => {
     });
   });
 
-  it('removes pending notifications and cached exports', async () => {
+  test('removes pending notifications and cached exports', async () => {
     await app.dispatch(deleteAllData());
 
     expect(app.notifier.pending.size).toBe(0);
     expect(app.files.sharedFiles).toEqual([]);
   });
 
-  it('stops a run, which then stores no results', async () => {
+  test('stops a run, which then stores no results', async () => {
     const outcome = app.dispatch(checkAllDomains());
     await jest.advanceTimersByTimeAsync(150);
 
@@ -161,7 +161,7 @@ describe('deleteAllData', () => {
     expect(readStoredValue(app, 'status')).toEqual([]);
   });
 
-  it('clears an earlier scheduling failure', async () => {
+  test('clears an earlier scheduling failure', async () => {
     app.notifier.faults.failNext('getPendingIds');
     await app.dispatch(syncReminders());
 
@@ -170,7 +170,7 @@ describe('deleteAllData', () => {
     expect(selectReminderProblem(app.getState())).toBeNull();
   });
 
-  it('deletes nothing when the write fails', async () => {
+  test('deletes nothing when the write fails', async () => {
     const { domains } = app.getState();
     app.storage.faults.failNext('setMany');
 
@@ -179,7 +179,7 @@ describe('deleteAllData', () => {
     expect(app.notifier.pending.size).toBe(1);
   });
 
-  it.each([
+  test.each([
     ['notifier', 'cancelAll'],
     ['files', 'deleteSharedFiles'],
     ['storage', 'removeMany'],

@@ -34,7 +34,7 @@ const editDomain = changes => saveDomain({ ...DOMAIN, ...changes }, DOMAIN.id);
 const countMutatingCalls = () =>
   countBy(app.notifier.calls.filter(call => !call.startsWith('get')));
 
-it('stores one record for each scheduled reminder', () => {
+test('stores one record for each scheduled reminder', () => {
   const reminders = readStoredValue(app, 'reminders');
 
   expect(reminders.map(({ leadDays }) => leadDays)).toEqual([30, 15, 5, 1]);
@@ -45,7 +45,7 @@ it('stores one record for each scheduled reminder', () => {
   });
 });
 
-it.each([
+test.each([
   ['an unchanged plan', {}, syncReminders()],
   ['new notes', {}, editDomain({ notes: 'new' })],
   ['a new name', { schedule: 4 }, editDomain({ name: 'renamed.test' })],
@@ -74,7 +74,7 @@ it.each([
   expect(countMutatingCalls()).toEqual(expectedCalls);
 });
 
-it('leaves no reminder for a previous expiry date', async () => {
+test('leaves no reminder for a previous expiry date', async () => {
   await app.dispatch(editDomain({ expiryDate: '2027-05-01' }));
   await app.dispatch(editDomain({ expiryDate: '2028-05-01' }));
 
@@ -83,13 +83,13 @@ it('leaves no reminder for a previous expiry date', async () => {
   ).toEqual({ 2028: 4 });
 });
 
-it('re-creates every notification at a cold start', async () => {
+test('re-creates every notification at a cold start', async () => {
   await app.relaunchStore();
 
   expect(countMutatingCalls()).toEqual({ schedule: 4 });
 });
 
-it('restores a notification that the system dropped', async () => {
+test('restores a notification that the system dropped', async () => {
   app.notifier.pending.delete(FIRST_ID);
 
   await app.dispatch(syncReminders());
@@ -97,7 +97,7 @@ it('restores a notification that the system dropped', async () => {
   expect(app.notifier.pending.has(FIRST_ID)).toBe(true);
 });
 
-it('creates no duplicates after two concurrent reschedules and a relaunch', async () => {
+test('creates no duplicates after two concurrent reschedules and a relaunch', async () => {
   const reschedule = syncReminders({ recreateAll: true });
   await Promise.all([app.dispatch(reschedule), app.dispatch(reschedule)]);
   await app.relaunchStore();
@@ -113,7 +113,7 @@ describe('with 68 reminders on different days', () => {
     app = await launchWithData({ domains });
   });
 
-  it('never exceeds 64 pending while all of them move', async () => {
+  test('never exceeds 64 pending while all of them move', async () => {
     const moveExpiry = ({ expiryDate }) => ({
       expiryDate: expiryDate.replace('202', '203'),
     });
@@ -126,7 +126,7 @@ describe('with 68 reminders on different days', () => {
     expect(app.notifier.maxPendingCount).toBe(64);
   });
 
-  it('counts an overdue alarm towards the 64', async () => {
+  test('counts an overdue alarm towards the 64', async () => {
     jest.setSystemTime(new Date(2027, 0, 19, 9, 10));
 
     await app.relaunchStore();
@@ -135,7 +135,7 @@ describe('with 68 reminders on different days', () => {
     expect(app.notifier.maxPendingCount).toBe(64);
   });
 
-  it('frees the slot of an overdue alarm that moves to later that day', async () => {
+  test('frees the slot of an overdue alarm that moves to later that day', async () => {
     jest.setSystemTime(new Date(2027, 0, 19, 9, 10));
 
     await app.dispatch(changeSettings({ reminderTime: '18:00' }));
@@ -143,7 +143,7 @@ describe('with 68 reminders on different days', () => {
     expect(app.notifier.pending.size).toBe(64);
   });
 
-  it('refills the slot of a delivered notification', async () => {
+  test('refills the slot of a delivered notification', async () => {
     jest.setSystemTime(new Date(2027, 0, 20));
     app.notifier.deliverDueNotifications();
 
@@ -157,7 +157,7 @@ describe('with 68 reminders on different days', () => {
 describe('an alarm that is due but not yet delivered', () => {
   beforeEach(() => jest.setSystemTime(new Date(2027, 0, 19, 9, 10)));
 
-  it('survives repeated syncs and a cold start', async () => {
+  test('survives repeated syncs and a cold start', async () => {
     await app.dispatch(syncReminders());
     await app.dispatch(syncReminders({ recreateAll: true }));
     await app.relaunchStore();
@@ -165,7 +165,7 @@ describe('an alarm that is due but not yet delivered', () => {
     expect(app.notifier.pending.has(FIRST_ID)).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['renewed', editDomain({ expiryDate: '2028-02-18' })],
     ['renamed', editDomain({ name: 'renamed.test' })],
     ['left to expire', editDomain({ willRenew: false })],
@@ -176,7 +176,7 @@ describe('an alarm that is due but not yet delivered', () => {
     expect(app.notifier.pending.has(FIRST_ID)).toBe(false);
   });
 
-  it('is cancelled when it is more than a day late', async () => {
+  test('is cancelled when it is more than a day late', async () => {
     jest.setSystemTime(new Date(2027, 0, 20, 9, 10));
 
     await app.dispatch(syncReminders());
@@ -184,7 +184,7 @@ describe('an alarm that is due but not yet delivered', () => {
     expect(app.notifier.pending.has(FIRST_ID)).toBe(false);
   });
 
-  it('is listed once after the reminder time moves to later that day', async () => {
+  test('is listed once after the reminder time moves to later that day', async () => {
     await app.dispatch(changeSettings({ reminderTime: '18:00' }));
 
     const [{ reminders }] = selectRemindersByDomain(app.getState());
@@ -198,7 +198,7 @@ describe('a failure', () => {
   const renewDomain = () =>
     app.dispatch(editDomain({ expiryDate: '2028-02-18' }));
 
-  it.each(['getPermission', 'getPendingIds', 'cancel', 'schedule'])(
+  test.each(['getPermission', 'getPendingIds', 'cancel', 'schedule'])(
     'in %s is reported, and the change is still saved',
     async operation => {
       app.notifier.faults.failNext(operation);
@@ -211,7 +211,7 @@ describe('a failure', () => {
     },
   );
 
-  it('of one notification does not prevent the others', async () => {
+  test('of one notification does not prevent the others', async () => {
     app.notifier.faults.failNext('schedule');
 
     await renewDomain();
@@ -219,7 +219,7 @@ describe('a failure', () => {
     expect(app.notifier.pending.size).toBe(3);
   });
 
-  it('is repaired by the next sync', async () => {
+  test('is repaired by the next sync', async () => {
     app.notifier.faults.failNext('schedule');
     await app.dispatch(editDomain({ name: 'renamed.test' }));
 
@@ -229,7 +229,7 @@ describe('a failure', () => {
     expect(selectReminderProblem(app.getState())).toBeNull();
   });
 
-  it('to store the reminder records is not reported as a failure to schedule', async () => {
+  test('to store the reminder records is not reported as a failure to schedule', async () => {
     app.storage.faults.failWhen(operation => operation === 'setMany');
 
     const state = await app.relaunchStore();

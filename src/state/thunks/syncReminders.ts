@@ -68,7 +68,7 @@ const applyPlan =
     const pendingIds = new Set(await notifier.getPendingIds());
 
     const now = clock.getNow();
-    const overdue = findOverdueReminders(
+    const overdueByNotificationId = findOverdueReminders(
       previousReminders.filter(({ notificationId }) =>
         pendingIds.has(notificationId),
       ),
@@ -82,14 +82,14 @@ const applyPlan =
             domains,
             settings,
             now,
-            MAX_PENDING_COUNT - overdue.size,
+            MAX_PENDING_COUNT - overdueByNotificationId.size,
           )
         : [];
 
     // Cancelling comes first, so the pending count never exceeds the limit.
     const plannedIds = new Set(notifications.map(({ id }) => id));
     for (const id of pendingIds) {
-      if (!plannedIds.has(id) && !overdue.has(id)) {
+      if (!plannedIds.has(id) && !overdueByNotificationId.has(id)) {
         await notifier.cancel(id);
       }
     }
@@ -107,7 +107,7 @@ const applyPlan =
       ),
     );
 
-    const reminders = [...overdue.values()]
+    const reminders = [...overdueByNotificationId.values()]
       .flat()
       .concat(
         listScheduledReminders(notifications, domains, settings.leadDays),

@@ -1,9 +1,6 @@
 import type { CsvRow } from '../../../types/import';
-import {
-  FIELDS,
-  isExportHeader,
-  unescapeFormula,
-} from '../../export/csvFormat';
+import { FIELDS } from '../../domainFields';
+import { isExportHeader, unescapeFormula } from '../../export/csvFormat';
 import { getHeaderKey, matchHeader } from './matchHeader';
 import { joinSplitDates } from './pastedLine';
 import { isHostname } from './textCells';

@@ -24,7 +24,7 @@ const getAnswerLabels = ({ question }) =>
   question.answers.map(({ label }) => label);
 
 describe('date order', () => {
-  it.each([
+  test.each([
     [['06/03/2027', '25/03/2027'], '2027-03-06'],
     [['06/03/2027', '03/25/2027'], '2027-06-03'],
     [['06.03.27', '25.03.27'], '2027-03-06'],
@@ -33,7 +33,7 @@ describe('date order', () => {
     expect(parseRows('Expiry', cells).valid[0].expiryDate).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [['06/03/2027'], ['6 March 2027', '3 June 2027']],
     [
       ['06/03/2027', '25/03/2027', '03/25/2027'],
@@ -49,12 +49,12 @@ describe('date order', () => {
     expect(getAnswerLabels(result)).toEqual(labels);
   });
 
-  it('follows a format in the header', () => {
+  test('follows a format in the header', () => {
     const { valid } = parseRows('Expiry (MM/DD/YYYY)', ['06/03/2027']);
     expect(valid[0].expiryDate).toBe('2027-06-03');
   });
 
-  it('follows the cells if they contradict the header', () => {
+  test('follows the cells if they contradict the header', () => {
     const { valid } = parseRows('Expiry (MM/DD/YYYY)', [
       '06/03/2027',
       '25/03/2027',
@@ -62,7 +62,7 @@ describe('date order', () => {
     expect(valid[0].expiryDate).toBe('2027-03-06');
   });
 
-  it('follows a separate answer for each column', () => {
+  test('follows a separate answer for each column', () => {
     const parseWith = choices =>
       parseRows('Expiry;Created', ['06/03/2027;06/03/2020'], choices);
     const firstAnswer = parseWith({}).question.answers[0];
@@ -74,7 +74,7 @@ describe('date order', () => {
 });
 
 describe('the decimal separator', () => {
-  it.each([
+  test.each([
     [['1.234', '12,99'], 1234],
     [['1.234', '12.99'], 1.23],
     [['1,234', '12.99'], 1234],
@@ -84,20 +84,20 @@ describe('the decimal separator', () => {
     expect(parseCosts('Cost', cells).valid[0].renewalCost).toBe(expected);
   });
 
-  it('is a question when no cell decides it', () => {
+  test('is a question when no cell decides it', () => {
     expect(getAnswerLabels(parseCosts('Cost', ['15', '1.234']))).toEqual([
       '1.23',
       '1,234.00',
     ]);
   });
 
-  it('does not follow from an amount in another currency', () => {
+  test('does not follow from an amount in another currency', () => {
     expect(parseCosts('Cost', ['$12.99', '1.200 €']).question.text).toContain(
       '1.200 €',
     );
   });
 
-  it('applies the answer only to amounts that have two readings', () => {
+  test('applies the answer only to amounts that have two readings', () => {
     const cells = ['$12.99', '1.200 €'];
     const { choices } = parseCosts('Cost', cells).question.answers[1];
     expect(parseCosts('Cost', cells, choices).valid).toMatchObject([
@@ -106,7 +106,7 @@ describe('the decimal separator', () => {
     ]);
   });
 
-  it('follows the answer', () => {
+  test('follows the answer', () => {
     const { choices } = parseCosts('Cost', ['1.234']).question.answers[1];
     expect(parseCosts('Cost', ['1.234'], choices).valid[0].renewalCost).toBe(
       1234,
@@ -115,7 +115,7 @@ describe('the decimal separator', () => {
 });
 
 describe('a cost', () => {
-  it.each([
+  test.each([
     ['Cost', '12.99', 12.99, 'GBP'],
     ['Cost', '$ 1,250.00', 1250, 'USD'],
     ['Cost', '1\u202f250,50\u00a0€', 1250.5, 'EUR'],
@@ -145,26 +145,26 @@ describe('a cost', () => {
     },
   );
 
-  it.each(['1.50/month', '12 99', '10-12', '1.2.3', '9 constructor'])(
+  test.each(['1.50/month', '12 99', '10-12', '1.2.3', '9 constructor'])(
     'written "%s" is invalid',
     cell => {
       expect(parseCosts('Cost', [cell]).invalid[0].reason).toContain(cell);
     },
   );
 
-  it('is invalid if its symbol contradicts the currency column', () => {
+  test('is invalid if its symbol contradicts the currency column', () => {
     expect(parseCosts('Cost;Currency', ['$1500;JPY']).invalid[0].reason).toBe(
       'Row 2: Currency “JPY” differs from the currency in the cost',
     );
   });
 
-  it('in "$" has the default currency if that is a dollar', () => {
+  test('in "$" has the default currency if that is a dollar', () => {
     expect(
       parseCosts('Cost', ['$9'], { defaultCurrency: 'CAD' }).valid[0].currency,
     ).toBe('CAD');
   });
 
-  it('in "kr" is a question if the default currency does not use that symbol', () => {
+  test('in "kr" is a question if the default currency does not use that symbol', () => {
     expect(getAnswerLabels(parseCosts('Cost', ['129 kr']))).toEqual([
       'SEK',
       'NOK',
@@ -173,7 +173,7 @@ describe('a cost', () => {
     ]);
   });
 
-  it('keeps the answer for one symbol while another is answered', () => {
+  test('keeps the answer for one symbol while another is answered', () => {
     const parseWith = choices =>
       parseCosts('Cost', ['129 kr', '¥69', '5'], choices);
     const firstAnswer = parseWith({}).question.answers[1];

@@ -101,8 +101,8 @@ const createTable = (allRows: CsvRow[]): CsvTable | RefusedImport => {
   const headerRow = findHeaderRow(allRows);
   const header = headerRow?.cells.map(cleanCell) ?? null;
   const cleanRow = createRowCleaner(headerRow?.cells ?? []);
-  const isHeader = ({ cells }: CsvRow) =>
-    header?.every((label, index) => label === cells[index]);
+  const isHeader = ({ cells }: CsvRow): boolean =>
+    header !== null && header.every((label, index) => label === cells[index]);
   // Sorting a sheet can move records above its header.
   const isRecord = ({ rowNumber, cells }: CsvRow): boolean =>
     headerRow && rowNumber < headerRow.rowNumber

@@ -1,6 +1,6 @@
 import { getAnyDate, parseDateCell } from './dateCell';
 
-it.each([
+test.each([
   '2027-03-04',
   '2027.3.4',
   '2027-03-04T23:59:59.000-08:00',
@@ -37,7 +37,7 @@ it.each([
   });
 });
 
-it.each([
+test.each([
   ['4 juin 2027', '2027-06-04'],
   ['4 juil. 2027', '2027-07-04'],
   ['mar., 4 may 2027', '2027-05-04'],
@@ -48,7 +48,7 @@ it.each([
   expect(parseDateCell(cell).dayFirst).toBe(expected);
 });
 
-it.each([
+test.each([
   '',
   '0',
   '365',

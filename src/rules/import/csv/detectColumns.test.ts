@@ -4,7 +4,7 @@ import { detectColumns } from './detectColumns';
 const detectMapping = (...lines) =>
   detectColumns(parseCsvTable(lines.join('\n')));
 
-it.each([
+test.each([
   [
     'snake-case API fields',
     'id,name,current_registrar,created_at,registered_at,updated_at,expires_at,auto_renew,privacy\n46450,a.example,Cloudflare,2024-01-01,2020-03-04,2026-01-01,2027-03-04,true,true',
@@ -118,7 +118,7 @@ it.each([
   expect(detectMapping(text)).toEqual(expected);
 });
 
-it.each([
+test.each([
   ['registry_ends_at', 'authinfo_expires_at'],
   ['RegistrationExpirationDate', 'ExpirationDate'],
   ['Renewal date', 'Card expiry'],
@@ -140,7 +140,7 @@ it.each([
   },
 );
 
-it.each(['Date added', 'Inserted', 'Sold date', 'Purchase date'])(
+test.each(['Date added', 'Inserted', 'Sold date', 'Purchase date'])(
   'does not fall back on "%s" for the expiry date',
   header => {
     const mapping = detectMapping(
@@ -151,7 +151,7 @@ it.each(['Date added', 'Inserted', 'Sold date', 'Purchase date'])(
   },
 );
 
-it.each([
+test.each([
   'Renewal',
   'Annual renewal (USD)',
   '$/yr',
@@ -165,7 +165,7 @@ it.each([
   expect(mapping.renewalCost).toBe(3);
 });
 
-it.each([
+test.each([
   ['Price,Min offer', '2495,500'],
   ['List price', '2495'],
   ['ICANN fee', '0.18'],
@@ -183,7 +183,7 @@ it.each([
   expect(mapping).toEqual({ name: 0, expiryDate: 1 });
 });
 
-it.each(['Registration date', 'Auto-renew', 'Privacy'])(
+test.each(['Registration date', 'Auto-renew', 'Privacy'])(
   'leaves "%s" unmapped if none of its cells can be read',
   header => {
     const mapping = detectMapping(
@@ -195,7 +195,7 @@ it.each(['Registration date', 'Auto-renew', 'Privacy'])(
   },
 );
 
-it('does not read dates under "Registered at" as a registrar', () => {
+test('does not read dates under "Registered at" as a registrar', () => {
   const mapping = detectMapping(
     'Domain,Expiry,Creation date,Registered at',
     'a.example,2027-03-04,2020-03-04,2020-03-04',
@@ -203,7 +203,7 @@ it('does not read dates under "Registered at" as a registrar', () => {
   expect(mapping).toEqual({ name: 0, expiryDate: 1, registrationDate: 2 });
 });
 
-it('ignores "Domain" before the header of a text field', () => {
+test('ignores "Domain" before the header of a text field', () => {
   const mapping = detectMapping(
     'Website,Expiry,Domain provider,Domain tags',
     'a.example,2027-03-04,Gandi,shop',
@@ -211,7 +211,7 @@ it('ignores "Domain" before the header of a text field', () => {
   expect(mapping).toEqual({ name: 0, expiryDate: 1, registrar: 2, tags: 3 });
 });
 
-it.each([
+test.each([
   ['Price,Price currency,Renewal price,Renewal currency', '900,USD,12,EUR', 5],
   ['Price,Currency,Renewal price,Currency', '900,USD,12,EUR', 5],
   ['Currency,Price,Renewal currency,Renewal price', 'USD,900,EUR,12', 4],

@@ -1,27 +1,17 @@
 import maxBy from 'lodash/maxBy';
-import sortBy from 'lodash/sortBy';
 import type {
   ColumnMapping,
   CsvTable,
   ImportField,
 } from '../../../types/import';
-import { isCost, isFormattedCost } from './costCell';
+import { isFormattedCost } from './costCell';
 import { getColumnSamples } from './csvTable';
-import { parseCurrencyCell } from './currencySymbols';
 import { getAnyDate, isWrittenDate, parseDateCell } from './dateCell';
+import { findByHeader, hasMajority, isDate } from './findByHeader';
+import type { Column } from './findByHeader';
 import { HEADER_TERMS } from './headerSynonyms';
 import { getHeaderKey, isExcludedHeader, matchHeader } from './matchHeader';
-import type { HeaderMatch } from './matchHeader';
-import { isHostname, parseBooleanCell, parseCategoryCell } from './textCells';
-
-interface Column {
-  index: number;
-  headerKey: string;
-  /** The first non-empty cells. */
-  samples: string[];
-}
-
-type CellPredicate = (cell: string) => boolean;
+import { isHostname } from './textCells';
 
 const SAMPLE_COUNT = 50;
 const NAME_SERVER = /^d?ns[\d-]*\.[^.]+\.|\.ns\./i;
@@ -31,103 +21,6 @@ const RECURRING_HEADER =
 const BARE_RECURRING_HEADER =
   /^(?:renew(?:al)?|annual|year(?:ly)?|yr|per|est|verlangerung|renouvellement)+(?:[a-z]{3})?$/;
 const MARKETPLACE_HEADER = /offer|floor/;
-
-const isDate: CellPredicate = cell =>
-  getAnyDate(parseDateCell(cell)) !== undefined;
-const isBoolean: CellPredicate = cell => parseBooleanCell(cell) !== undefined;
-
-// Free-text fields have no predicate, so only an exact header maps them.
-const CELL_PREDICATES: Partial<Record<ImportField, CellPredicate>> = {
-  name: isHostname,
-  expiryDate: isDate,
-  registrationDate: isDate,
-  renewalCost: isCost,
-  currency: cell => parseCurrencyCell(cell) !== undefined,
-  autoRenew: isBoolean,
-  whoisPrivacy: isBoolean,
-  willRenew: isBoolean,
-  statusCheckEnabled: isBoolean,
-};
-
-const hasMajority = ({ samples }: Column, predicate: CellPredicate): boolean =>
-  samples.filter(predicate).length * 2 >= Math.max(samples.length, 1);
-
-const isUnreadable = ({ samples }: Column, predicate: CellPredicate): boolean =>
-  samples.length > 1 && !samples.some(predicate);
-
-const hasFieldType = (
-  column: Column,
-  field: ImportField,
-  { rows }: CsvTable,
-): boolean => {
-  if (field === 'category') {
-    // Registrars have their own categories, some of which equal one of ours.
-    const values = new Set(getColumnSamples(rows, column.index, rows.length));
-    return [...values].every(parseCategoryCell);
-  }
-  const predicate = CELL_PREDICATES[field];
-  return predicate !== undefined && hasMajority(column, predicate);
-};
-
-/** A Unicode name column may be filled only for international names. */
-const lacksValues = (
-  { index, headerKey, samples }: Column,
-  { rows }: CsvTable,
-): boolean =>
-  /unicode|utf8/.test(headerKey)
-    ? rows.some(({ cells }) => !cells[index])
-    : samples.length === 0;
-
-/** Whether to map a column that lacks the field's type, so that its cells are reported. */
-const isHeaderSufficient = (
-  column: Column,
-  field: ImportField,
-  { kind }: HeaderMatch,
-): boolean => {
-  switch (field) {
-    case 'expiryDate':
-      return kind !== 'hint';
-    case 'registrar':
-      // "Registered at" can also be a date.
-      return kind === 'exact' && !hasMajority(column, isWrittenDate);
-    // These would invalidate every row over a value that the user can do without.
-    case 'registrationDate':
-      return kind === 'exact' && !isUnreadable(column, isDate);
-    case 'autoRenew':
-    case 'whoisPrivacy':
-      return kind === 'exact' && !isUnreadable(column, isBoolean);
-    default:
-      return kind === 'exact';
-  }
-};
-
-const findByHeader = (
-  columns: Column[],
-  field: ImportField,
-  table: CsvTable,
-): Column | undefined => {
-  const candidates = columns.flatMap(column => {
-    const match = matchHeader(column.headerKey, field);
-    if (!match) {
-      return [];
-    }
-    const hasType = hasFieldType(column, field, table);
-    return hasType || isHeaderSufficient(column, field, match)
-      ? [{ column, hasType, ...match }]
-      : [];
-  });
-  const isRequired = field === 'name' || field === 'expiryDate';
-  return sortBy(candidates, [
-    ({ hasType }) => isRequired && !hasType,
-    ({ column }) => lacksValues(column, table),
-    ({ rank }) => rank,
-    // A timestamp's day in UTC can differ from the written day.
-    ({ column }) => !hasMajority(column, isWrittenDate),
-    // A leading word can name something else, as in "VPS expiry".
-    ({ offset }) => offset,
-    ({ column }) => column.headerKey.length,
-  ])[0]?.column;
-};
 
 const isBareRecurringCost = (column: Column): boolean =>
   BARE_RECURRING_HEADER.test(column.headerKey) &&
@@ -207,7 +100,7 @@ export const detectColumns = (table: CsvTable): ColumnMapping => {
     headerKey: getHeaderKey(table.header?.[index] ?? ''),
     samples: getColumnSamples(table.rows, index, SAMPLE_COUNT),
   }));
-  const mapColumn = (field: ImportField, column: Column | undefined) => {
+  const mapColumn = (field: ImportField, column: Column | undefined): void => {
     if (column) {
       mapping[field] = column.index;
       unmappedColumns = unmappedColumns.filter(other => other !== column);

@@ -51,7 +51,7 @@ export const splitPastedLine = (line: string): string[] => {
 
 /** Rejoins an unquoted "Mar 4, 2027" that the comma delimiter split in two. */
 export const joinSplitDates = (cells: string[]): string[] => {
-  const isSplitAfter = (index: number) =>
+  const isSplitAfter = (index: number): boolean =>
     MONTH_AND_DAY.test(cells[index] ?? '') &&
     LEADING_YEAR.test(cells[index + 1] ?? '');
   return cells

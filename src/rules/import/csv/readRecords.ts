@@ -5,12 +5,8 @@ import type {
   CsvTable,
   ImportField,
 } from '../../../types/import';
-import {
-  FIELD_LABELS,
-  FIELDS,
-  isExportHeader,
-  splitTags,
-} from '../../export/csvFormat';
+import { FIELD_LABELS, FIELDS } from '../../domainFields';
+import { isExportHeader, splitTags } from '../../export/csvFormat';
 import { formatExcerpt } from '../formatExcerpt';
 import type { SourceRecord } from '../validateRecords';
 import type { SourceColumn, ValuesOrQuestion } from './columnFormat';
@@ -63,7 +59,7 @@ const readColumns = (
   const readCells = (
     field: ImportField,
     parseCell: (cell: string) => unknown,
-  ) => ({
+  ): { values: unknown[] } => ({
     values: getColumn(field).cells.map(cell =>
       cell ? parseCell(cell) : undefined,
     ),

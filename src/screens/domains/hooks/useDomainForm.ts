@@ -8,7 +8,7 @@ import { useRunChange } from '../../../hooks/useRunChange';
 import { useServices } from '../../../hooks/useServices';
 import { createFormValues, domainFormSchema } from '../../../rules/domainForm';
 import type { DomainFormValues } from '../../../rules/domainForm';
-import { isTooLateForReminders } from '../../../rules/reminders/reminderDays';
+import { lacksFutureReminder } from '../../../rules/reminders/reminderDays';
 import { useAppSelector, useAppStore } from '../../../state/hooks';
 import { selectDomain } from '../../../state/selectors/domainSelectors';
 import { selectVisibleDomains } from '../../../state/selectors/listSelectors';
@@ -66,7 +66,7 @@ export const useDomainForm = (domainId: string | undefined): DomainForm => {
   const closeForm = useDiscardPrompt(formState.isDirty);
 
   const createToast = (domain: Domain): ToastContent =>
-    isTooLateForReminders(domain, store.getState().settings, clock.getNow())
+    lacksFutureReminder(domain, store.getState().settings, clock.getNow())
       ? {
           kind: 'warning',
           message: `Saved ${domain.name}`,

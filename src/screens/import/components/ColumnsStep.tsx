@@ -12,7 +12,7 @@ import { selectRegistrarNames } from '../../../state/selectors/domainSelectors';
 import { waitForPaint } from '../../../utils/waitForPaint';
 import { useColumnChoices } from '../hooks/useColumnChoices';
 import { MappingCard } from './MappingCard';
-import { ReadingStatus } from './ReadingStatus';
+import { ParseStatus } from './ParseStatus';
 import type { Spreadsheet } from './SourceStep';
 
 interface Props extends Spreadsheet {
@@ -61,7 +61,7 @@ export const ColumnsStep: FC<Props> = ({ sourceName, table, onImported }) => {
   return (
     <>
       <ScrollContent>
-        <ReadingStatus
+        <ParseStatus
           outcome={result}
           choices={options}
           onChoose={applyChoices}

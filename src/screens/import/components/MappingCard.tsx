@@ -7,7 +7,7 @@ import { SearchableMenuSheet } from '../../../components/modals/SearchableMenuSh
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
-import { FIELD_LABELS, FIELDS } from '../../../rules/export/csvFormat';
+import { FIELD_LABELS, FIELDS } from '../../../rules/domainFields';
 import type {
   ColumnMapping,
   CsvColumn,
@@ -33,7 +33,7 @@ export const MappingCard: FC<Props> = ({ columns, mapping, onChange }) => {
     field => mapping[field] !== undefined || REQUIRED_FIELDS.includes(field),
   );
 
-  /** A column feeds one field, so another field that used it loses it. */
+  /** Maps `columnIndex` to `field`, and unmaps any other field that used it. */
   const assignColumn = (
     field: ImportField,
     columnIndex: number | undefined,

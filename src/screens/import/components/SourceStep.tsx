@@ -7,9 +7,10 @@ import { AsyncButton } from '../../../components/ui/AsyncButton';
 import { Banner } from '../../../components/ui/Banner';
 import { Card } from '../../../components/ui/Card';
 import { useImportSource } from '../../../hooks/useImportSource';
+import { useProgressDialog } from '../../../hooks/useProgressDialog';
 import { parseCsvTable } from '../../../rules/import/csv/csvTable';
 import { CSV_ENCODING_REFUSAL } from '../../../rules/import/refusals';
-import type { CsvTable, RefusedImport } from '../../../types/import';
+import type { CsvTable } from '../../../types/import';
 import { waitForPaint } from '../../../utils/waitForPaint';
 
 export interface Spreadsheet {
@@ -29,25 +30,31 @@ export const SourceStep: FC<Props> = ({
   onRead,
 }) => {
   const { pickFile, displayRefusal } = useImportSource();
+  const runWithProgress = useProgressDialog();
 
   const readText = (
     text: string,
     sourceName: string,
-  ): RefusedImport | undefined => {
+    refusalTitle?: string,
+  ): void => {
     const table = parseCsvTable(text);
     if (table.kind === 'refused') {
-      return table;
+      displayRefusal({ ...table, title: refusalTitle ?? table.title });
+    } else {
+      onRead({ sourceName, table });
     }
-    onRead({ sourceName, table });
-    return undefined;
+  };
+
+  const readFile = async (): Promise<void> => {
+    const file = await pickFile(CSV_ENCODING_REFUSAL);
+    if (file) {
+      readText(file.text, file.fileName);
+    }
   };
 
   const readPastedText = async (): Promise<void> => {
     await waitForPaint();
-    const refusal = readText(pastedText, 'Pasted rows');
-    if (refusal) {
-      displayRefusal({ ...refusal, title: 'Couldn’t read these rows' });
-    }
+    readText(pastedText, 'Pasted rows', 'Couldn’t read these rows');
   };
 
   return (
@@ -61,7 +68,9 @@ export const SourceStep: FC<Props> = ({
           <AsyncButton
             label="Choose file"
             icon="document-text-outline"
-            onPress={() => pickFile(readText, CSV_ENCODING_REFUSAL)}
+            onPress={() =>
+              runWithProgress('Reading the file…', Infinity, readFile)
+            }
           />
         </Card>
         <Card title="Or paste rows">

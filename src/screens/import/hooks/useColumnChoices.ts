@@ -1,8 +1,7 @@
 import { useState } from 'react';
+import { useImportOptions } from '../../../hooks/useImportOptions';
 import { useProgressDialog } from '../../../hooks/useProgressDialog';
-import { importCsvTable } from '../../../rules/import/csvImport';
-import { useAppDispatch } from '../../../state/hooks';
-import { getImportOptions } from '../../../state/thunks/importThunks';
+import { parseCsvRecords } from '../../../rules/import/csvImport';
 import type {
   CsvChoices,
   CsvImportOptions,
@@ -10,36 +9,36 @@ import type {
   CsvTableResult,
 } from '../../../types/import';
 
-interface Reading {
+interface ParseState {
   options: CsvImportOptions;
   result: CsvTableResult;
 }
 
-interface ColumnChoices extends Reading {
+interface ColumnChoices extends ParseState {
   /** Reads the table again with `choices` added to the options. */
   applyChoices(choices: CsvChoices): Promise<CsvTableResult>;
 }
 
 export const useColumnChoices = (table: CsvTable): ColumnChoices => {
-  const dispatch = useAppDispatch();
+  const createOptions = useImportOptions();
   const runWithProgress = useProgressDialog();
-  const readTable = (options: CsvImportOptions): Reading => ({
+  const parseTable = (options: CsvImportOptions): ParseState => ({
     options,
-    result: importCsvTable(table, options),
+    result: parseCsvRecords(table, options),
   });
-  const [reading, setReading] = useState(() =>
-    readTable(dispatch(getImportOptions())),
+  const [parseState, setParseState] = useState(() =>
+    parseTable(createOptions()),
   );
 
   const applyChoices = async (choices: CsvChoices): Promise<CsvTableResult> => {
-    const nextReading = await runWithProgress(
+    const nextState = await runWithProgress(
       'Reading the rows…',
       table.rows.length,
-      () => readTable({ ...reading.options, ...choices }),
+      () => parseTable({ ...parseState.options, ...choices }),
     );
-    setReading(nextReading);
-    return nextReading.result;
+    setParseState(nextState);
+    return nextState.result;
   };
 
-  return { ...reading, applyChoices };
+  return { ...parseState, applyChoices };
 };

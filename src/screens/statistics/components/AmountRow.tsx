@@ -1,9 +1,10 @@
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
-import { layout, useLayoutSize } from '../../../theme/layout';
+import { layout } from '../../../theme/layout';
 import { spacing } from '../../../theme/spacing';
 import type { TextVariant } from '../../../theme/typography';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 
 interface Props {
   title: string;

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import type { FC } from 'react';
-import { View } from 'react-native';
 import { BarList } from '../../../components/charts/BarList';
 import type { Bar } from '../../../components/charts/BarList';
-import { Chip } from '../../../components/ui/Chip';
+import { ChipRadioGroup } from '../../../components/forms/ChipRadioGroup';
 import { useOpenFilteredList } from '../../../hooks/useOpenFilteredList';
 import { formatMoney } from '../../../rules/money';
 import type { Timeline } from '../../../rules/statistics/timeline';
-import { layout } from '../../../theme/layout';
 
 interface Props {
   timeline: Timeline;
@@ -33,7 +31,7 @@ export const CostTimeline: FC<Props> = ({
       label: segment.label,
       value: total,
       valueText: totalText,
-      spokenValue: totalText,
+      accessibilityValueText: totalText,
       color: segment === expired ? 'dangerFill' : 'primary',
       onPress: () =>
         openFilteredList({ ...segment.filter, willRenew: true, currency }),
@@ -43,18 +41,12 @@ export const CostTimeline: FC<Props> = ({
   return (
     <>
       {currencies.length > 1 && (
-        <View role="radiogroup" aria-label="Currency" style={layout.chipRow}>
-          {currencies.map(option => (
-            <Chip
-              key={option}
-              role="radio"
-              label={option}
-              text={option}
-              isHighlighted={option === currency}
-              onPress={() => setChosenCurrency(option)}
-            />
-          ))}
-        </View>
+        <ChipRadioGroup
+          label="Currency"
+          options={currencies}
+          value={currency}
+          onChange={setChosenCurrency}
+        />
       )}
       <BarList bars={bars} />
     </>

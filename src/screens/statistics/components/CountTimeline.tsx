@@ -6,7 +6,7 @@ import type { Column } from '../../../components/charts/ColumnChart';
 import { useOpenFilteredList } from '../../../hooks/useOpenFilteredList';
 import { formatCostTotals } from '../../../rules/costTotals';
 import type { Timeline } from '../../../rules/statistics/timeline';
-import { useLayoutSize } from '../../../theme/layout';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 import { formatCount } from '../../../utils/formatNumber';
 import { createCountBar } from '../createCountBar';
 import { SegmentLink } from './SegmentLink';
@@ -18,7 +18,7 @@ interface Props {
 export const CountTimeline: FC<Props> = ({ timeline: { expired, months } }) => {
   const openFilteredList = useOpenFilteredList();
   const { isNarrow, isStacked } = useLayoutSize();
-  const busiestMonth = maxBy(
+  const maxCountMonth = maxBy(
     months.filter(month => month.count > 0),
     month => month.count,
   );
@@ -30,7 +30,7 @@ export const CountTimeline: FC<Props> = ({ timeline: { expired, months } }) => {
     ...months.map(month =>
       createCountBar(
         month,
-        month === busiestMonth ? 'primary' : 'chartBar',
+        month === maxCountMonth ? 'primary' : 'chartBar',
         openFilteredList,
       ),
     ),
@@ -47,13 +47,13 @@ export const CountTimeline: FC<Props> = ({ timeline: { expired, months } }) => {
   return (
     <>
       <ColumnChart columns={columns} />
-      {busiestMonth && (
+      {maxCountMonth && (
         <SegmentLink
-          segment={busiestMonth}
-          title={`${busiestMonth.label} · ${formatCount(busiestMonth.count, 'domain')}`}
+          segment={maxCountMonth}
+          title={`${maxCountMonth.label} · ${formatCount(maxCountMonth.count, 'domain')}`}
           subtitle={
-            busiestMonth.costs.length > 0
-              ? `To renew: ${formatCostTotals(busiestMonth.costs)}`
+            maxCountMonth.costs.length > 0
+              ? `To renew: ${formatCostTotals(maxCountMonth.costs)}`
               : undefined
           }
         />

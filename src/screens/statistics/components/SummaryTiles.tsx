@@ -7,10 +7,11 @@ import { IconCircle } from '../../../components/ui/IconCircle';
 import { useOpenFilteredList } from '../../../hooks/useOpenFilteredList';
 import type { Statistics } from '../../../rules/statistics/computeStatistics';
 import type { Accent } from '../../../theme/colors';
-import { layout, useLayoutSize } from '../../../theme/layout';
+import { layout } from '../../../theme/layout';
 import { shadows } from '../../../theme/shadows';
 import { radii, spacing } from '../../../theme/spacing';
 import { useTheme } from '../../../theme/themes';
+import { useLayoutSize } from '../../../theme/useLayoutSize';
 import type { Segment } from '../../../types/list';
 import { formatInteger } from '../../../utils/formatNumber';
 

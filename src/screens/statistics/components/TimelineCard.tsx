@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChipRadioGroup } from '../../../components/forms/ChipRadioGroup';
 import { Card } from '../../../components/ui/Card';
-import { Chip } from '../../../components/ui/Chip';
 import type { Timeline } from '../../../rules/statistics/timeline';
-import { layout } from '../../../theme/layout';
 import { spacing } from '../../../theme/spacing';
 import { formatCount } from '../../../utils/formatNumber';
 import { CostTimeline } from './CostTimeline';
@@ -25,21 +24,13 @@ export const TimelineCard: FC<Props> = ({ timeline, currencies }) => {
   const { later } = timeline;
 
   const measureChips = (
-    <View
-      role="radiogroup"
-      aria-label="Timeline shows"
-      style={[layout.chipRow, styles.measures]}
-    >
-      {MEASURES.map(option => (
-        <Chip
-          key={option}
-          role="radio"
-          label={option}
-          text={option}
-          isHighlighted={option === measure}
-          onPress={() => setMeasure(option)}
-        />
-      ))}
+    <View style={styles.measures}>
+      <ChipRadioGroup
+        label="Timeline shows"
+        options={MEASURES}
+        value={measure}
+        onChange={setMeasure}
+      />
     </View>
   );
 

@@ -14,9 +14,10 @@ import {
 import { useAppSelector } from '../../../../state/hooks';
 import { selectToday } from '../../../../state/selectors/domainSelectors';
 import { EXPIRY_ACCENTS } from '../../../../theme/domainAppearance';
-import { layout, useLayoutSize } from '../../../../theme/layout';
+import { layout } from '../../../../theme/layout';
 import { spacing } from '../../../../theme/spacing';
 import { lightTheme, ThemeContext } from '../../../../theme/themes';
+import { useLayoutSize } from '../../../../theme/useLayoutSize';
 import type { Domain } from '../../../../types/domain';
 import { useConfirmDelete } from '../../hooks/useConfirmDelete';
 

@@ -7,11 +7,11 @@ import { Card } from '../../../../components/ui/Card';
 import { DetailRow } from '../../../../components/ui/DetailRow';
 import { useNow } from '../../../../hooks/useNow';
 import { useRunCheck } from '../../../../hooks/useRunCheck';
+import { getStatus } from '../../../../rules/status';
 import {
   formatResponseTime,
-  getStatus,
   listResponseWarnings,
-} from '../../../../rules/status';
+} from '../../../../rules/statusText';
 import { useAppSelector } from '../../../../state/hooks';
 import {
   selectIsChecking,

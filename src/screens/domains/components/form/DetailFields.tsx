@@ -6,6 +6,7 @@ import { SelectField } from '../../../../components/forms/SelectField';
 import { useOverlays } from '../../../../components/modals/overlayContext';
 import { Card } from '../../../../components/ui/Card';
 import { IconCircle } from '../../../../components/ui/IconCircle';
+import { DEFAULT_FIELDS } from '../../../../rules/domainFields';
 import { CATEGORY_APPEARANCE } from '../../../../theme/domainAppearance';
 import type { DomainFormControl } from '../../hooks/useDomainForm';
 import { CategorySheet } from '../sheets/CategorySheet';
@@ -17,7 +18,7 @@ interface Props {
 
 const CategoryField: FC<Props> = ({ control }) => {
   const { openOverlay } = useOverlays();
-  const { value = 'General', onChange } = useController({
+  const { value = DEFAULT_FIELDS.category, onChange } = useController({
     control,
     name: 'category',
   }).field;

@@ -8,7 +8,7 @@ import { AppTextInput } from '../../../../components/forms/AppTextInput';
 import { FieldFrame } from '../../../../components/forms/FieldFrame';
 import { Suggestions } from '../../../../components/forms/Suggestions';
 import { Chip } from '../../../../components/ui/Chip';
-import { tagInputSchema } from '../../../../rules/domainForm';
+import { TAG_SEPARATOR, tagInputSchema } from '../../../../rules/domainForm';
 import { useAppSelector } from '../../../../state/hooks';
 import { selectTagSegments } from '../../../../state/selectors/domainSelectors';
 import { layout } from '../../../../theme/layout';
@@ -20,20 +20,20 @@ interface Props {
 }
 
 export const TagsField: FC<Props> = ({ control }) => {
-  const confirmed = useController({ control, name: 'tags' });
-  const typed = useController({ control, name: 'tagInput' });
+  const tagsController = useController({ control, name: 'tags' });
+  const inputController = useController({ control, name: 'tagInput' });
   const usedTags = useAppSelector(selectTagSegments).map(({ label }) => label);
   const [isFocused, setIsFocused] = useState(false);
-  const tags = confirmed.field.value ?? [];
+  const tags = tagsController.field.value ?? [];
   const error =
-    tagInputSchema.safeParse(typed.field.value).error?.issues[0] ??
-    confirmed.fieldState.error;
+    tagInputSchema.safeParse(inputController.field.value).error?.issues[0] ??
+    tagsController.fieldState.error;
 
   /** Invalid text stays in the field, with its error. */
   const confirmTags = (text: string): void => {
     const result = tagInputSchema.safeParse(text);
-    typed.field.onChange(result.success ? '' : text);
-    confirmed.field.onChange(union(tags, result.data));
+    inputController.field.onChange(result.success ? '' : text);
+    tagsController.field.onChange(union(tags, result.data));
   };
 
   return (
@@ -46,27 +46,27 @@ export const TagsField: FC<Props> = ({ control }) => {
               label={`Remove tag ${tag}`}
               text={tag}
               trailingIcon="close"
-              onPress={() => confirmed.field.onChange(without(tags, tag))}
+              onPress={() => tagsController.field.onChange(without(tags, tag))}
             />
           ))}
           <AppTextInput
-            ref={typed.field.ref}
+            ref={inputController.field.ref}
             label="Tags"
             placeholder="Add a tag"
-            value={typed.field.value}
+            value={inputController.field.value}
             onChangeText={text =>
-              /[,;]$/.test(text)
+              TAG_SEPARATOR.test(text)
                 ? confirmTags(text)
-                : typed.field.onChange(text)
+                : inputController.field.onChange(text)
             }
-            onSubmitEditing={() => confirmTags(typed.field.value)}
+            onSubmitEditing={() => confirmTags(inputController.field.value)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             autoCapitalize="none"
             autoCorrect={false}
             returnKeyType="done"
             submitBehavior={
-              typed.field.value === '' ? 'blurAndSubmit' : 'submit'
+              inputController.field.value === '' ? 'blurAndSubmit' : 'submit'
             }
             style={styles.input}
           />
@@ -74,7 +74,7 @@ export const TagsField: FC<Props> = ({ control }) => {
       </FieldFrame>
       <Suggestions
         candidates={without(usedTags, ...tags)}
-        query={typed.field.value}
+        query={inputController.field.value}
         onSelect={confirmTags}
       />
     </>

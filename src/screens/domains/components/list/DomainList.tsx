@@ -14,8 +14,9 @@ import {
   selectSort,
   selectVisibleDomains,
 } from '../../../../state/selectors/listSelectors';
-import { layout, useLayoutSize } from '../../../../theme/layout';
+import { layout } from '../../../../theme/layout';
 import { radii, spacing } from '../../../../theme/spacing';
+import { useLayoutSize } from '../../../../theme/useLayoutSize';
 import type { Domain } from '../../../../types/domain';
 import { SelectionHeader } from '../selection/SelectionHeader';
 import { DomainRow } from './DomainRow';

@@ -11,10 +11,10 @@ import {
 } from '../../../../state/selectors/listSelectors';
 import { selectionToggled } from '../../../../state/slices/listSlice';
 import { CATEGORY_APPEARANCE } from '../../../../theme/domainAppearance';
-import { useLayoutSize } from '../../../../theme/layout';
 import { shadows } from '../../../../theme/shadows';
 import { radii, spacing } from '../../../../theme/spacing';
 import { useTheme } from '../../../../theme/themes';
+import { useLayoutSize } from '../../../../theme/useLayoutSize';
 import type { Domain } from '../../../../types/domain';
 import { useRowActions } from '../../hooks/useRowActions';
 import { useRowSummary } from '../../hooks/useRowSummary';
@@ -47,7 +47,7 @@ export const DomainRow = memo<Props>(({ domain, closeOpenRowRef }) => {
     navigation.navigate('DomainDetail', { domainId: domain.id });
   };
   const role = isSelecting ? 'checkbox' : 'button';
-  const spokenActions = isSelecting
+  const accessibilityActions = isSelecting
     ? []
     : [
         ...leadingActions,
@@ -67,14 +67,14 @@ export const DomainRow = memo<Props>(({ domain, closeOpenRowRef }) => {
         // Gesture Handler stays attached to the old host view if a new role replaces it.
         key={role}
         role={role}
-        label={summary.spokenText}
+        label={summary.accessibilityLabel}
         aria-checked={isSelecting ? isSelected : undefined}
-        accessibilityActions={spokenActions.map(({ label }) => ({
+        accessibilityActions={accessibilityActions.map(({ label }) => ({
           name: label,
           label,
         }))}
         onAccessibilityAction={({ nativeEvent }) =>
-          spokenActions
+          accessibilityActions
             .find(({ label }) => label === nativeEvent.actionName)
             ?.onPress()
         }

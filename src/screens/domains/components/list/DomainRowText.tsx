@@ -8,8 +8,9 @@ import { Spinner } from '../../../../components/ui/Spinner';
 import type { RowSummary } from '../../../../rules/list/rowSummary';
 import { STATUS_COLORS } from '../../../../theme/colors';
 import { EXPIRY_ACCENTS } from '../../../../theme/domainAppearance';
-import { layout, useLayoutSize } from '../../../../theme/layout';
+import { layout } from '../../../../theme/layout';
 import { spacing } from '../../../../theme/spacing';
+import { useLayoutSize } from '../../../../theme/useLayoutSize';
 import type { Domain } from '../../../../types/domain';
 
 interface Props {
@@ -53,13 +54,13 @@ export const DomainRowText: FC<Props> = ({ domain, summary }) => {
           <AppText
             variant="secondary"
             color="textSecondary"
-            style={styles.whole}
+            style={styles.noShrink}
           >
             {summary.expiryText}
           </AppText>
         </View>
         {summary.costText !== null && (
-          <AppText variant="label" isNumeric style={styles.whole}>
+          <AppText variant="label" isNumeric style={styles.noShrink}>
             {summary.costText}
           </AppText>
         )}
@@ -100,7 +101,7 @@ const styles = StyleSheet.create({
   line: { justifyContent: 'space-between' },
   stackedLine: { maxWidth: '100%', alignItems: 'flex-start', gap: 2 },
   registration: { flexShrink: 1, flexDirection: 'row', gap: spacing.xs },
-  whole: { flexShrink: 0 },
+  noShrink: { flexShrink: 0 },
   group: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -10,9 +10,10 @@ import { Logo } from '../../../../components/ui/Logo';
 import { TextButton } from '../../../../components/ui/TextButton';
 import { useJsonImport } from '../../../../hooks/useJsonImport';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
-import { layout, useLayoutSize } from '../../../../theme/layout';
+import { layout } from '../../../../theme/layout';
 import { radii, spacing } from '../../../../theme/spacing';
 import { useTheme } from '../../../../theme/themes';
+import { useLayoutSize } from '../../../../theme/useLayoutSize';
 
 const RingedLogo: FC = () => {
   const { colors } = useTheme();

@@ -10,7 +10,8 @@ import {
   selectSearchIndex,
 } from '../../../../state/selectors/listSelectors';
 import { queryChanged } from '../../../../state/slices/listSlice';
-import { layout, useLayoutSize } from '../../../../theme/layout';
+import { layout } from '../../../../theme/layout';
+import { useLayoutSize } from '../../../../theme/useLayoutSize';
 import { FilterSheet } from '../sheets/FilterSheet';
 import { SortSheet } from '../sheets/SortSheet';
 import { FilterChips } from './FilterChips';

@@ -10,8 +10,9 @@ import {
   selectVisibleSelectedCount,
 } from '../../../../state/selectors/listSelectors';
 import { selectionChanged } from '../../../../state/slices/listSlice';
-import { layout, useLayoutSize } from '../../../../theme/layout';
+import { layout } from '../../../../theme/layout';
 import { spacing } from '../../../../theme/spacing';
+import { useLayoutSize } from '../../../../theme/useLayoutSize';
 import { formatInteger } from '../../../../utils/formatNumber';
 import { useAndroidBack } from '../../../../utils/useAndroidBack';
 
@@ -81,7 +82,7 @@ export const SelectionHeader: FC = () => {
 };
 
 const styles = StyleSheet.create({
-  // As tall as the header that it replaces, so that the rows stay under the finger.
+  // As tall as the header that it replaces, so that the rows keep their vertical offset.
   header: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { Icon } from '../../../../components/ui/Icon';
 import type { ColorName } from '../../../../theme/colors';
-import { useLayoutSize } from '../../../../theme/layout';
 import { radii, spacing } from '../../../../theme/spacing';
 import { useTheme } from '../../../../theme/themes';
+import { useLayoutSize } from '../../../../theme/useLayoutSize';
 import type { IsoDate } from '../../../../types/domain';
 import { formatDate } from '../../../../utils/formatDate';
 

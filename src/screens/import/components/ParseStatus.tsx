@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** What was read from the table, or what the importer needs to know first. */
-export const ReadingStatus: FC<Props> = ({ outcome, choices, onChoose }) => {
+export const ParseStatus: FC<Props> = ({ outcome, choices, onChoose }) => {
   if (outcome.kind === 'missingColumn') {
     return <Banner icon="help-circle" accent="amber" title={outcome.reason} />;
   }

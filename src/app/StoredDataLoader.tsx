@@ -8,7 +8,7 @@ import { InvalidDataScreen } from './recovery/InvalidDataScreen';
 import { UnreadableDataScreen } from './recovery/UnreadableDataScreen';
 
 /** Shows the navigator only once the stored data has loaded. */
-export const AppContent: FC = () => {
+export const StoredDataLoader: FC = () => {
   const dispatch = useAppDispatch();
   const load = useAppSelector(state => state.runtime.load);
 
