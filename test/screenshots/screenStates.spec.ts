@@ -8,6 +8,7 @@ const DEVICES = {
   regular: { viewport: { width: 390, height: 844 }, fontScale: 1 },
   small: { viewport: { width: 320, height: 568 }, fontScale: 1 },
   'large-text': { viewport: { width: 390, height: 844 }, fontScale: 2 },
+  tablet: { viewport: { width: 1024, height: 768 }, fontScale: 1 },
 };
 
 // These are also captured in a window that is tall enough for all their content.

@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import capitalize from 'lodash/capitalize';
-import partition from 'lodash/partition';
 import { useMemo, useState } from 'react';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { resolveDuplicate } from '../../rules/import/importPlan';
+import { listPreviewEntries } from '../../rules/import/importChanges';
 import { spacing } from '../../theme/spacing';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import type {
@@ -31,23 +30,6 @@ interface Props {
   onImport: (policy: DuplicatePolicy) => Promise<boolean>;
 }
 
-/** The entries that need attention come first. */
-const listEntries = (
-  preview: ImportPreview,
-  policy: OverwritePolicy,
-): ImportEntry[] => {
-  const [unchangedEntries, changedEntries] = partition(
-    preview.duplicateEntries,
-    entry => resolveDuplicate(entry, policy) === entry.existing,
-  );
-  return [
-    ...preview.invalidEntries,
-    ...changedEntries,
-    ...preview.newEntries,
-    ...unchangedEntries,
-  ];
-};
-
 export const ImportPreviewSheet: FC<Props> = ({
   sourceName,
   preview,
@@ -58,7 +40,7 @@ export const ImportPreviewSheet: FC<Props> = ({
   const { isShort } = useLayoutSize();
   const [policy, setPolicy] = useState<DuplicatePolicy>('skip');
   const entries = useMemo(
-    () => listEntries(preview, overwritePolicy),
+    () => listPreviewEntries(preview, overwritePolicy),
     [overwritePolicy, preview],
   );
 

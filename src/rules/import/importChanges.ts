@@ -1,6 +1,9 @@
 import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
 import type { Domain } from '../../types/domain';
 import type {
+  ImportEntry,
+  ImportPreview,
   DuplicateEntry,
   ImportField,
   OverwritePolicy,
@@ -50,4 +53,21 @@ export const listImportChanges = (
     .filter(field => field !== 'currency' || !hasCostLine)
     .map(field => formatChange(before, after, field));
   return changes.length > 0 ? changes : ['No differences'];
+};
+
+/** The entries that need attention come first. */
+export const listPreviewEntries = (
+  preview: ImportPreview,
+  policy: OverwritePolicy,
+): ImportEntry[] => {
+  const [unchangedEntries, changedEntries] = partition(
+    preview.duplicateEntries,
+    entry => resolveDuplicate(entry, policy) === entry.existing,
+  );
+  return [
+    ...preview.invalidEntries,
+    ...changedEntries,
+    ...preview.newEntries,
+    ...unchangedEntries,
+  ];
 };

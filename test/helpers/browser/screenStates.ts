@@ -75,6 +75,11 @@ const SCREEN_STATES = {
 
   'selection-none': ['sample', pressButtons('More actions', 'Select')],
   'selection-all': ['sample', selectAll],
+  'selection-hidden': [
+    'sample',
+    selectAll,
+    typeText('Search domains', 'harbor'),
+  ],
   'selection-renew': ['sample', selectAll, pressButtons('Renewed')],
   'selection-edit': ['sample', selectAll, pressButtons('Edit')],
   'selection-add-tag': ['sample', selectAll, pressButtons('Edit', 'Add a tag')],
