@@ -8,7 +8,6 @@ import { spacing } from '../../theme/spacing';
 import { useLayoutSize } from '../../theme/useLayoutSize';
 import type {
   DuplicatePolicy,
-  ImportEntry,
   ImportPreview,
   OverwritePolicy,
 } from '../../types/import';

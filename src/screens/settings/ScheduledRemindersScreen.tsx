@@ -79,7 +79,7 @@ export const ScheduledRemindersScreen: FC<
               />
             }
             title="No reminders scheduled"
-            message="They appear here for each domain that you plan to renew, while notifications are on."
+            message="With notifications on, each domain that you plan to renew is listed here."
           />
         }
       />

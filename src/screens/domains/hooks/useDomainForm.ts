@@ -33,7 +33,7 @@ const resolver = zodResolver(domainFormSchema);
 
 /** An invalid text field takes focus and scrolls into view. A date field cannot. */
 const displayDateError = (errors: FieldErrors<DomainFormValues>): void => {
-  if (errors.expiryDate || errors.registrationDate) {
+  if (!errors.name && (errors.expiryDate || errors.registrationDate)) {
     displayToast({
       kind: 'error',
       message: `Check the ${errors.expiryDate ? 'expiry' : 'registration'} date`,

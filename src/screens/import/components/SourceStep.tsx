@@ -77,7 +77,7 @@ export const SourceStep: FC<Props> = ({
           <TextField
             label="Rows"
             hint="A name and a date on each line is enough."
-            placeholder={'example.com 2028-03-14'}
+            placeholder="example.com 2028-03-14"
             value={pastedText}
             onChangeText={onChangePastedText}
             autoCapitalize="none"

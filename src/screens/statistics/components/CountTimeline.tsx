@@ -15,9 +15,12 @@ interface Props {
   timeline: Timeline;
 }
 
+// Thirteen columns leave room for two digits above each.
+const MAX_COLUMN_VALUE = 99;
+
 export const CountTimeline: FC<Props> = ({ timeline: { expired, months } }) => {
   const openFilteredList = useOpenFilteredList();
-  const { isNarrow, isStacked } = useLayoutSize();
+  const { isStacked } = useLayoutSize();
   const maxCountMonth = maxBy(
     months.filter(month => month.count > 0),
     month => month.count,
@@ -35,11 +38,8 @@ export const CountTimeline: FC<Props> = ({ timeline: { expired, months } }) => {
       ),
     ),
   ];
-  // Thirteen columns leave room for only a few digits above each.
-  const maxDigitCount = isNarrow ? 2 : 3;
   const fitsColumns =
-    !isStacked &&
-    columns.every(({ valueText }) => valueText.length <= maxDigitCount);
+    !isStacked && columns.every(({ value }) => value <= MAX_COLUMN_VALUE);
 
   if (!fitsColumns) {
     return <BarList bars={columns} />;

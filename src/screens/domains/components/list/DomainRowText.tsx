@@ -47,7 +47,11 @@ export const DomainRowText: FC<Props> = ({ domain, summary }) => {
             </AppText>
           )}
           {domain.registrar !== null && !isStacked && (
-            <AppText variant="secondary" color="textSecondary">
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              style={styles.noShrink}
+            >
               ·
             </AppText>
           )}
