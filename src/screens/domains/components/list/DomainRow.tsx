@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import type { RefObject } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { AppPressable } from '../../../../components/ui/AppPressable';
 import { Checkmark } from '../../../../components/ui/Checkmark';
 import { IconCircle } from '../../../../components/ui/IconCircle';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
@@ -11,6 +12,7 @@ import {
 } from '../../../../state/selectors/listSelectors';
 import { selectionToggled } from '../../../../state/slices/listSlice';
 import { CATEGORY_APPEARANCE } from '../../../../theme/domainAppearance';
+import { layout } from '../../../../theme/layout';
 import { shadows } from '../../../../theme/shadows';
 import { radii, spacing } from '../../../../theme/spacing';
 import { useTheme } from '../../../../theme/themes';
@@ -46,29 +48,47 @@ export const DomainRow = memo<Props>(({ domain, closeOpenRowRef }) => {
     closeOpenRowRef.current?.();
     navigation.navigate('DomainDetail', { domainId: domain.id });
   };
-  const role = isSelecting ? 'checkbox' : 'button';
-  const accessibilityActions = isSelecting
-    ? []
-    : [
-        ...leadingActions,
-        ...trailingActions,
-        { label: 'Select', onPress: toggleSelection },
-      ];
+  const text = <DomainRowText domain={domain} summary={summary} />;
+  const cardStyle = [
+    styles.card,
+    {
+      backgroundColor: colors.surface,
+      borderColor: isSelected ? colors.primary : colors.surface,
+    },
+  ];
 
+  if (isSelecting) {
+    return (
+      <View style={[layout.readableWidth, styles.margins]}>
+        <AppPressable
+          role="checkbox"
+          label={summary.accessibilityLabel}
+          aria-checked={isSelected}
+          onPress={toggleSelection}
+          style={cardStyle}
+        >
+          <Checkmark isChecked={isSelected} />
+          {text}
+        </AppPressable>
+      </View>
+    );
+  }
+
+  const accessibilityActions = [
+    ...leadingActions,
+    ...trailingActions,
+    { label: 'Select', onPress: toggleSelection },
+  ];
   return (
     <SwipeableRow
       itemKey={domain.id}
-      isEnabled={!isSelecting}
       leadingActions={leadingActions}
       trailingActions={trailingActions}
       closeOpenRowRef={closeOpenRowRef}
+      contentStyle={styles.margins}
     >
       <RowPressable
-        // Gesture Handler stays attached to the old host view if a new role replaces it.
-        key={role}
-        role={role}
         label={summary.accessibilityLabel}
-        aria-checked={isSelecting ? isSelected : undefined}
         accessibilityActions={accessibilityActions.map(({ label }) => ({
           name: label,
           label,
@@ -78,28 +98,21 @@ export const DomainRow = memo<Props>(({ domain, closeOpenRowRef }) => {
             .find(({ label }) => label === nativeEvent.actionName)
             ?.onPress()
         }
-        onPress={isSelecting ? toggleSelection : openDetail}
+        onPress={openDetail}
         onLongPress={toggleSelection}
-        style={({ pressed }) => [
-          styles.card,
-          pressed && styles.pressed,
-          {
-            backgroundColor: colors.surface,
-            borderColor: isSelected ? colors.primary : colors.surface,
-          },
-        ]}
+        style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
       >
-        {isSelecting && <Checkmark isChecked={isSelected} />}
-        {!isSelecting && !isNarrow && (
+        {!isNarrow && (
           <IconCircle {...CATEGORY_APPEARANCE[domain.category]} size={44} />
         )}
-        <DomainRowText domain={domain} summary={summary} />
+        {text}
       </RowPressable>
     </SwipeableRow>
   );
 });
 
 const styles = StyleSheet.create({
+  margins: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

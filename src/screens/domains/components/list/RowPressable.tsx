@@ -11,9 +11,9 @@ interface Props extends PressableProps {
 export const RowPressable: FC<Props> = ({ label, ...pressableProps }) => (
   <Pressable
     {...pressableProps}
+    role="button"
     // Gesture Handler 3.5 does not map `aria-*` props to their native names.
     accessibilityLabel={label}
-    accessibilityState={{ checked: pressableProps['aria-checked'] }}
     // TalkBack presses at (0, 0), which that version rejects as out of bounds without a hit slop.
     hitSlop={1}
   />

@@ -28,7 +28,6 @@ export const SwipeButton: FC<SwipeAction> = ({
   const hasLabel = useWindowDimensions().fontScale <= MAX_LABEL_FONT_SCALE;
   return (
     <RowPressable
-      role="button"
       label={label}
       onPress={onPress}
       style={({ pressed }) => [

@@ -1,6 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import type { FC, ReactElement, ReactNode, RefObject } from 'react';
+import type { ViewStyle } from 'react-native';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   SwipeDirection,
@@ -14,11 +15,11 @@ import type { SwipeAction } from './SwipeButton';
 interface Props {
   /** Changes when the list recycles this row for another item. */
   itemKey: string;
-  isEnabled: boolean;
   leadingActions: SwipeAction[];
   trailingActions: SwipeAction[];
   /** Shared by all rows, so that opening one closes the other. */
   closeOpenRowRef: RefObject<(() => void) | null>;
+  contentStyle: ViewStyle;
   children: ReactNode;
 }
 
@@ -26,16 +27,16 @@ const BUTTON_WIDTH = 80;
 
 export const SwipeableRow: FC<Props> = ({
   itemKey,
-  isEnabled,
   leadingActions,
   trailingActions,
   closeOpenRowRef,
+  contentStyle,
   children,
 }) => {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   const [swipeDirection, setSwipeDirection] =
-    useRecyclingState<SwipeDirection | null>(null, [itemKey, isEnabled]);
+    useRecyclingState<SwipeDirection | null>(null, [itemKey]);
 
   const closeRow = useCallback((): void => swipeableRef.current?.close(), []);
 
@@ -47,7 +48,7 @@ export const SwipeableRow: FC<Props> = ({
       // `reset` leaves the tap-to-close gesture enabled, which would consume the next tap.
       closeRow();
     }
-  }, [closeOpenRowRef, closeRow, isEnabled, itemKey]);
+  }, [closeOpenRowRef, closeRow, itemKey]);
 
   const revealActions = (direction: SwipeDirection): void => {
     if (closeOpenRowRef.current !== closeRow) {
@@ -90,7 +91,6 @@ export const SwipeableRow: FC<Props> = ({
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
-      enabled={isEnabled}
       overshootFriction={8}
       leftThreshold={40}
       rightThreshold={40}
@@ -104,7 +104,7 @@ export const SwipeableRow: FC<Props> = ({
       onSwipeableWillOpen={revealActions}
       onSwipeableClose={() => setSwipeDirection(null)}
       containerStyle={layout.readableWidth}
-      childrenContainerStyle={styles.content}
+      childrenContainerStyle={contentStyle}
     >
       {children}
     </ReanimatedSwipeable>
@@ -112,7 +112,6 @@ export const SwipeableRow: FC<Props> = ({
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   actions: {
     flexDirection: 'row',
     gap: spacing.sm,
