@@ -1,4 +1,5 @@
 import { v4 as createId } from 'uuid';
+import { DEFAULT_FIELDS } from '../../src/rules/domainFields';
 import type { Domain, IsoDate } from '../../src/types/domain';
 import { addDays, toIsoDate } from '../../src/utils/isoDate';
 
@@ -8,18 +9,9 @@ export const getDateFromToday = (dayCount: number): IsoDate =>
 export const createDomain = (overrides: Partial<Domain> = {}): Domain => ({
   id: createId(),
   name: 'example.com',
-  registrar: null,
-  registrationDate: null,
   expiryDate: overrides.expiryDate ?? getDateFromToday(40),
-  renewalCost: null,
   currency: 'USD',
-  category: 'General',
-  tags: [],
-  notes: '',
-  autoRenew: false,
-  whoisPrivacy: false,
-  willRenew: true,
-  statusCheckEnabled: true,
+  ...DEFAULT_FIELDS,
   createdAt: '2026-01-01T00:00:00.000Z',
   updatedAt: '2026-01-01T00:00:00.000Z',
   ...overrides,

@@ -19,6 +19,13 @@ export const FIELD_LABELS: Record<keyof DomainFields, string> = {
 
 export const FIELDS = Object.keys(FIELD_LABELS) as (keyof DomainFields)[];
 
+export const REQUIRED_FIELDS = ['name', 'expiryDate'] as const;
+
+export const isRequiredField = (
+  field: PropertyKey,
+): field is (typeof REQUIRED_FIELDS)[number] =>
+  REQUIRED_FIELDS.some(requiredField => requiredField === field);
+
 /** The fields that are not listed are required, or default to a setting. */
 export const DEFAULT_FIELDS: Omit<
   DomainFields,

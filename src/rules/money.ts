@@ -7,9 +7,12 @@ const ZERO_DECIMAL_CURRENCIES = new Set(
     .map(({ code }) => code),
 );
 
+export const hasNoDecimals = (currency: string): boolean =>
+  ZERO_DECIMAL_CURRENCIES.has(currency);
+
 /** Omits decimals only where `currency` has none and `amount` is whole. */
 export const formatAmount = (amount: number, currency: string): string =>
-  ZERO_DECIMAL_CURRENCIES.has(currency) && Number.isInteger(amount)
+  hasNoDecimals(currency) && Number.isInteger(amount)
     ? formatInteger(amount)
     : formatDecimal(amount);
 

@@ -4,6 +4,7 @@ import type { ScheduledReminder } from '../types/reminder';
 import type { Settings } from '../types/settings';
 import { STATUSES } from '../types/status';
 import type { StatusResult } from '../types/status';
+import { parseJson } from '../utils/parseJson';
 import { storedDomainSchema } from './domainSchema';
 import { storedSettingsSchema } from './settings';
 
@@ -32,15 +33,6 @@ const remindersSchema = z.array(
     fireAt: z.string(),
   }),
 );
-
-/** Returns undefined for absent or malformed `text`, which every schema here rejects. */
-const parseJson = (text = ''): unknown => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-};
 
 /** Returns null if any record is invalid, because the next write would drop a skipped one. */
 export const parseStoredDomains = (text: string): Domain[] | null =>

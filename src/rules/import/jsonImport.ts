@@ -4,6 +4,7 @@ import type {
   JsonImportResult,
   RefusedImport,
 } from '../../types/import';
+import { parseJson } from '../../utils/parseJson';
 import { FORMAT_VERSION } from '../export/jsonExport';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { checkJsonLimits } from './jsonLimits';
@@ -42,14 +43,6 @@ const refuseOtherFormat = (text: string): RefusedImport => {
   );
 };
 
-const parseJsonObject = (text: string): JsonObject | null => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-};
-
 const toSourceRecord = (value: unknown, index: number): SourceRecord =>
   isPlainObject(value)
     ? { position: index + 1, values: value as JsonObject }
@@ -72,7 +65,7 @@ export const parseJsonImport = (
   if (limitRefusal) {
     return limitRefusal;
   }
-  const file = parseJsonObject(json);
+  const file = parseJson(json) as JsonObject | undefined;
   if (!file) {
     return SYNTAX_REFUSAL;
   }

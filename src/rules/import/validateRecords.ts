@@ -6,7 +6,7 @@ import type {
   ImportOptions,
   ParsedImport,
 } from '../../types/import';
-import { FIELD_LABELS, FIELDS } from '../domainFields';
+import { isRequiredField, FIELD_LABELS, FIELDS } from '../domainFields';
 import { getAsciiName } from '../domainName';
 import { domainFieldsSchema, MAX_TAG_COUNT } from '../domainSchema';
 import { formatExcerpt } from './formatExcerpt';
@@ -39,7 +39,7 @@ const formatIssue = (
   providedFields: ImportField[],
 ): string => {
   // The schema's messages for the required fields are prompts for the form.
-  if (field === 'name' || field === 'expiryDate') {
+  if (isRequiredField(field)) {
     const determiner = providedFields.includes(field) ? 'an invalid' : 'no';
     return ` has ${determiner} ${FIELD_LABELS[field].toLowerCase()}`;
   }

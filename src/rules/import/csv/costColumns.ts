@@ -1,4 +1,3 @@
-import currencyCodes from 'currency-codes';
 import memoize from 'lodash/memoize';
 import zipWith from 'lodash/zipWith';
 import type {
@@ -7,6 +6,7 @@ import type {
   DecimalSeparator,
 } from '../../../types/import';
 import { formatDecimal } from '../../../utils/formatNumber';
+import { hasNoDecimals } from '../../money';
 import { narrowFormats, resolveColumn } from './columnFormat';
 import type { SourceColumn, ValuesOrQuestion } from './columnFormat';
 import { parseCostCell } from './costCell';
@@ -90,10 +90,6 @@ const readCurrencies = (
     ),
   };
 };
-
-const hasNoDecimals = memoize(
-  (currency: string): boolean => currencyCodes.code(currency)?.digits === 0,
-);
 
 /** Settles an amount that has two readings, if its currency or the user's answer can. */
 const narrowAmounts = (

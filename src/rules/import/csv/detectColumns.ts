@@ -4,6 +4,7 @@ import type {
   CsvTable,
   ImportField,
 } from '../../../types/import';
+import { REQUIRED_FIELDS } from '../../domainFields';
 import { isFormattedCost } from './costCell';
 import { getColumnSamples } from './csvTable';
 import { getAnyDate, isWrittenDate, parseDateCell } from './dateCell';
@@ -121,7 +122,7 @@ export const detectColumns = (table: CsvTable): ColumnMapping => {
   for (const field of Object.keys(HEADER_TERMS) as ImportField[]) {
     mapColumn(field, findColumn(field));
   }
-  for (const field of ['name', 'expiryDate'] as const) {
+  for (const field of REQUIRED_FIELDS) {
     if (mapping[field] === undefined) {
       mapColumn(field, findByContent(unmappedColumns, field));
     }

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import type { CsvTable, ImportField } from '../../../types/import';
+import { isRequiredField } from '../../domainFields';
 import { isCost } from './costCell';
 import { getColumnSamples } from './csvTable';
 import { parseCurrencyCell } from './currencySymbols';
@@ -104,7 +105,7 @@ export const findByHeader = (
       ? [{ column, hasType, ...match }]
       : [];
   });
-  const isRequired = field === 'name' || field === 'expiryDate';
+  const isRequired = isRequiredField(field);
   return sortBy(candidates, [
     ({ hasType }) => isRequired && !hasType,
     ({ column }) => lacksValues(column, table),

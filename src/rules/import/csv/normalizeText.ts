@@ -1,13 +1,14 @@
-const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+import { isAscii } from '../../../utils/isAscii';
+
 const DIACRITICS = /[\u0300-\u036f]/g;
 // ASCII letters and digits, and other scripts without their punctuation and symbols.
 const WORDS = /[a-z\d\u00df-\u1fff\u3040-\ud7af]+/g;
 
 /** Folds letter case, diacritics, full-width forms and no-break spaces. */
 export const normalizeText = (text: string): string =>
-  (NON_ASCII_CHARACTER.test(text)
-    ? text.normalize('NFKD').replace(DIACRITICS, '').normalize('NFC')
-    : text
+  (isAscii(text)
+    ? text
+    : text.normalize('NFKD').replace(DIACRITICS, '').normalize('NFC')
   ).toLowerCase();
 
 /** The normalised words of `text`. */

@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import type { CsvRow } from '../../../types/import';
+import { REQUIRED_FIELDS } from '../../domainFields';
 import { isWrittenDate } from './dateCell';
 import { getHeaderKey, isNameHeader, matchHeader } from './matchHeader';
 import { splitWords } from './normalizeText';
@@ -43,12 +44,10 @@ export const isRecordRow = (cells: string[]): boolean => {
 /** Zero unless `cells` name both required columns; exact synonyms score higher. */
 const scoreKnownHeader = (cells: string[]): number => {
   const keys = cells.map(getHeaderKey);
-  const [nameScore, expiryScore] = (['name', 'expiryDate'] as const).map(
-    field => {
-      const kinds = keys.map(key => matchHeader(key, field)?.kind);
-      return kinds.includes('exact') ? 2 : Number(kinds.some(Boolean));
-    },
-  );
+  const [nameScore, expiryScore] = REQUIRED_FIELDS.map(field => {
+    const kinds = keys.map(key => matchHeader(key, field)?.kind);
+    return kinds.includes('exact') ? 2 : Number(kinds.some(Boolean));
+  });
   // "domain.name" is a header; "mydomain.com" beside "Expired" is a record.
   const isRecord =
     cells.some(isHostname) && (nameScore < 2 || hasNameAndDate(cells));

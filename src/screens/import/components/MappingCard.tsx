@@ -7,7 +7,11 @@ import { SearchableMenuSheet } from '../../../components/modals/SearchableMenuSh
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
-import { FIELD_LABELS, FIELDS } from '../../../rules/domainFields';
+import {
+  isRequiredField,
+  FIELD_LABELS,
+  FIELDS,
+} from '../../../rules/domainFields';
 import type {
   ColumnMapping,
   CsvColumn,
@@ -20,7 +24,6 @@ interface Props {
   onChange: (mapping: ColumnMapping) => void;
 }
 
-const REQUIRED_FIELDS: ImportField[] = ['name', 'expiryDate'];
 const SAMPLE_COUNT = 2;
 
 const formatSamples = ({ samples }: CsvColumn): string =>
@@ -30,7 +33,7 @@ export const MappingCard: FC<Props> = ({ columns, mapping, onChange }) => {
   const { openOverlay } = useOverlays();
   const [listedFields, unmappedFields] = partition(
     FIELDS,
-    field => mapping[field] !== undefined || REQUIRED_FIELDS.includes(field),
+    field => mapping[field] !== undefined || isRequiredField(field),
   );
 
   /** Maps `columnIndex` to `field`, and unmaps any other field that used it. */
