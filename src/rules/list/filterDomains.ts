@@ -9,17 +9,17 @@ type Predicate = (domain: Domain) => boolean;
 export const getRegistrarKey = (registrar: string | null): string | null =>
   registrar?.toLowerCase() ?? null;
 
-const matchExpiry =
+const createExpiryPredicate =
   ({ start, end }: DateRange): Predicate =>
   domain =>
     domain.expiryDate >= start && domain.expiryDate <= end;
 
-const matchIds = (domainIds: string[]): Predicate => {
+const createIdPredicate = (domainIds: string[]): Predicate => {
   const idSet = new Set(domainIds);
   return domain => idSet.has(domain.id);
 };
 
-const matchRegistrar = (registrar: string | null): Predicate => {
+const createRegistrarPredicate = (registrar: string | null): Predicate => {
   const key = getRegistrarKey(registrar);
   return domain => getRegistrarKey(domain.registrar) === key;
 };
@@ -42,12 +42,13 @@ export const filterDomains = (
     currency,
   } = filter;
   const predicates: (Predicate | undefined)[] = [
-    subset && matchIds(subset.domainIds),
-    expiryState && matchExpiry(getExpiryStateRange(expiryState, today)),
-    expiryRange && matchExpiry(expiryRange),
+    subset && createIdPredicate(subset.domainIds),
+    expiryState &&
+      createExpiryPredicate(getExpiryStateRange(expiryState, today)),
+    expiryRange && createExpiryPredicate(expiryRange),
     status && (domain => getStatus(results[domain.id]) === status),
     category && (domain => domain.category === category),
-    registrar === undefined ? undefined : matchRegistrar(registrar),
+    registrar === undefined ? undefined : createRegistrarPredicate(registrar),
     tag === undefined ? undefined : domain => domain.tags.includes(tag),
     currency === undefined ? undefined : domain => domain.currency === currency,
     filter.autoRenew && (domain => domain.autoRenew),

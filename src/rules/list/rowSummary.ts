@@ -57,7 +57,7 @@ export const summarizeRow = (
     !check.isChecking && hasServerError(check.result)
       ? `Error ${check.result?.httpCode}`
       : null;
-  const spokenParts = [
+  const labelParts = [
     domain.name,
     daysLeft > 0 ? `${daysLeftText} left` : daysLeftText,
     expiryText,
@@ -77,6 +77,6 @@ export const summarizeRow = (
     status: check.isChecking ? null : getStatus(check.result),
     statusText,
     errorText,
-    accessibilityLabel: spokenParts.filter(Boolean).join(', '),
+    accessibilityLabel: labelParts.filter(Boolean).join(', '),
   };
 };

@@ -176,12 +176,17 @@ test('the chosen registrar and currency apply only to rows that have none', asyn
   ]);
 });
 
-test('Update previews and changes only the fields that the file provides', async () => {
+test('the preview lists the changes to a duplicate', async () => {
   await chooseFile('Domain,Expires', 'example.com,2028-02-18');
   await pressButton('Continue');
   expect(
     screen.getByText('Expiry date 18 Feb 2027 → 18 Feb 2028'),
   ).toBeOnTheScreen();
+});
+
+test('Update changes only the fields that the file provides', async () => {
+  await chooseFile('Domain,Expires', 'example.com,2028-02-18');
+  await pressButton('Continue');
 
   await pressControl('radio', 'Update');
   await pressButton('Import');

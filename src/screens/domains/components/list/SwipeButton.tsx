@@ -15,7 +15,7 @@ export interface SwipeAction {
   onPress: () => void;
 }
 
-// Wider buttons would overlap those of the other side, so larger text gets a larger icon instead.
+// Above this scale the label exceeds the button's fixed width, so a larger icon replaces it.
 const MAX_LABEL_FONT_SCALE = 1.2;
 
 export const SwipeButton: FC<SwipeAction> = ({
